@@ -1,0 +1,17 @@
+export type CueKind =
+  | 'low'
+  | 'high'
+  | 'inZone'
+  | 'warmUp'
+  | 'upperLimit'
+  | 'signalLost'
+  | 'signalRestored'
+  | 'paused'
+  | 'resumed'
+  | 'movingWhilePaused'
+  | 'goalMet'
+  | 'update';
+
+/** Names a bundled sound and the vibration pattern with the same meaning. */
+export type CueTone =
+  'low' | 'high' | 'inZone' | 'upperLimit' | 'signalLost' | 'goalMet' | 'notice';

@@ -1,0 +1,23 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export interface DatabaseCopy {
+  /** Queries throw when the file is not a SQLite database. */
+  database: BaseSQLiteDatabase<'sync', unknown>;
+  /** Closes the connection and deletes the copy. */
+  close(): Promise<void>;
+}
+
+export interface BackupStorage {
+  /** Writes a vacuumed copy of the app's database to the cache, off the JavaScript thread. Returns its URI. */
+  writeBackupFile(fileName: string): Promise<string>;
+  /** Resolves to null on cancel. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Opens a private, writable copy: migrating it never changes the rider's file. */
+  openDatabaseCopy(file: PickedFile): Promise<DatabaseCopy>;
+}

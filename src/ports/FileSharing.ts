@@ -1,0 +1,10 @@
+export type FileFormat = 'csv' | 'tcx' | 'pdf' | 'backup';
+
+export interface FileSharing {
+  /** Writes `content` as UTF-8 to the cache and returns the file's URI. */
+  writeTextFile(fileName: string, content: string): Promise<string>;
+  /** Resolves when the share sheet closes, also on cancel. Android rejects a concurrent call. */
+  shareFile(uri: string, format: FileFormat): Promise<void>;
+  /** Deletes every export, report, backup and picked copy in the cache. */
+  deleteCachedFiles(): Promise<void>;
+}

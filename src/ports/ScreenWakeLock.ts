@@ -1,0 +1,4 @@
+export interface ScreenWakeLock {
+  acquireLock(): Promise<void>;
+  releaseLock(): Promise<void>;
+}
