@@ -1,0 +1,41 @@
+import type { CueTone } from '../../src/domain/cue';
+import { createEmitter } from '../../src/domain/emitter';
+import type { WatchStatus } from '../../src/domain/sensor';
+import type { WatchConnection } from '../../src/ports/WatchConnection';
+
+export interface FakeWatchConnection extends WatchConnection {
+  isWorkoutRunning: boolean;
+  sentStatuses: Parameters<WatchConnection['sendRideStatus']>[0][];
+  sentCues: CueTone[];
+  setStatus(changes: Partial<WatchStatus>): void;
+}
+
+export function createFakeWatchConnection(): FakeWatchConnection {
+  const statusChanges = createEmitter();
+  let status: WatchStatus = { isPaired: true, isAppInstalled: true, isReachable: true };
+
+  const connection: FakeWatchConnection = {
+    isWorkoutRunning: false,
+    sentStatuses: [],
+    sentCues: [],
+    getStatus: async () => status,
+    subscribeToStatusChanges: statusChanges.subscribe,
+    setStatus(changes) {
+      status = { ...status, ...changes };
+      statusChanges.emit();
+    },
+    startWorkout() {
+      connection.isWorkoutRunning = true;
+    },
+    stopWorkout() {
+      connection.isWorkoutRunning = false;
+    },
+    sendRideStatus(rideStatus) {
+      connection.sentStatuses.push(rideStatus);
+    },
+    sendCue(tone) {
+      connection.sentCues.push(tone);
+    },
+  };
+  return connection;
+}

@@ -1,0 +1,118 @@
+import {
+  and,
+  asc,
+  between,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import omit from 'lodash/omit';
+import type { DateRange, LocalDate } from '../domain/localDate';
+import type { HrSample, LocationSample, Ride } from '../domain/ride';
+import type { Database } from './database';
+import { hrSamples, locationSamples, rides } from './schema';
+
+export interface RidePageRequest {
+  /** The last ride of the previous page. */
+  after?: Pick<Ride, 'id' | 'localDate' | 'startedAtMs'>;
+  pageSize: number;
+}
+
+/** Only `listHrSamples` and `listLocationSamples` read sample rows. */
+export interface RideQueries {
+  /** Finds a ride of any status. */
+  findRide(rideId: string): Ride | null;
+  /** Finds the ride whose status is 'recording' or 'ended'. */
+  findUnsavedRide(): Ride | null;
+  findFirstSavedDate(): LocalDate | null;
+  countSavedRides(): number;
+  /** Oldest first. Without `range`, returns every saved ride. */
+  listSavedRides(range?: DateRange): Ride[];
+  /** Newest first. */
+  listSavedRidePage(request: RidePageRequest): Ride[];
+  listPendingHealthSyncRides(): Ride[];
+  listHrSamples(rideId: string): HrSample[];
+  listLocationSamples(rideId: string): LocationSample[];
+}
+
+const RIDE_COLUMNS = omit(getTableColumns(rides), 'key');
+const HR_SAMPLE_COLUMNS = omit(getTableColumns(hrSamples), 'rideKey');
+const LOCATION_SAMPLE_COLUMNS = omit(getTableColumns(locationSamples), 'rideKey');
+
+/** Matches the index `rides_by_status_and_date`, so that no query sorts. */
+const ORDER_COLUMNS = [rides.localDate, rides.startedAtMs, rides.id];
+const IS_SAVED = eq(rides.status, 'saved');
+
+// Queries end in `all`, never `get`: drizzle's Expo driver does not reset a statement after `get`,
+// and an unfinished statement blocks VACUUM.
+export function createRideQueries(database: Database): RideQueries {
+  function listRidesWhere(condition: SQL): Ride[] {
+    return database.select(RIDE_COLUMNS).from(rides).where(condition).all();
+  }
+
+  return {
+    findRide: (rideId) => listRidesWhere(eq(rides.id, rideId))[0] ?? null,
+
+    findUnsavedRide: () => listRidesWhere(inArray(rides.status, ['recording', 'ended']))[0] ?? null,
+
+    findFirstSavedDate() {
+      const [firstRide] = database
+        .select({ localDate: rides.localDate })
+        .from(rides)
+        .where(IS_SAVED)
+        .orderBy(rides.localDate)
+        .limit(1)
+        .all();
+      return firstRide?.localDate ?? null;
+    },
+
+    countSavedRides() {
+      const [row] = database.select({ rideCount: count() }).from(rides).where(IS_SAVED).all();
+      return row?.rideCount ?? 0;
+    },
+
+    listSavedRides: (range) =>
+      database
+        .select(RIDE_COLUMNS)
+        .from(rides)
+        .where(and(IS_SAVED, range && between(rides.localDate, range.startDate, range.endDate)))
+        .orderBy(...ORDER_COLUMNS.map(asc))
+        .all(),
+
+    listSavedRidePage({ after, pageSize }) {
+      const isOlder =
+        after && sql`${ORDER_COLUMNS} < ${[after.localDate, after.startedAtMs, after.id]}`;
+      return database
+        .select(RIDE_COLUMNS)
+        .from(rides)
+        .where(and(IS_SAVED, isOlder))
+        .orderBy(...ORDER_COLUMNS.map(desc))
+        .limit(pageSize)
+        .all();
+    },
+
+    listPendingHealthSyncRides: () => listRidesWhere(eq(rides.healthSyncState, 'pending')),
+
+    listHrSamples: (rideId) =>
+      database
+        .select(HR_SAMPLE_COLUMNS)
+        .from(hrSamples)
+        .innerJoin(rides, eq(rides.key, hrSamples.rideKey))
+        .where(eq(rides.id, rideId))
+        .orderBy(hrSamples.t)
+        .all(),
+
+    listLocationSamples: (rideId) =>
+      database
+        .select(LOCATION_SAMPLE_COLUMNS)
+        .from(locationSamples)
+        .innerJoin(rides, eq(rides.key, locationSamples.rideKey))
+        .where(eq(rides.id, rideId))
+        .orderBy(locationSamples.t)
+        .all(),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Database } from '../database/database';
+import { createDeviceEventRepository } from '../database/deviceEventRepository';
+import { createProfileRepository } from '../database/profileRepository';
+import { createRideRepository } from '../database/rideRepository';
+import { createSensorRepository } from '../database/sensorRepository';
+import { createDateFormatter, type DateFormatter } from '../domain/dateFormatter';
+import type { Ports } from '../ports/Ports';
+import { createCalendar, type Calendar } from './calendar';
+import { createRideHistory, type RideHistory } from './rideHistory';
+import { createRiderProfile, type RiderProfile } from './riderProfile';
+import { createSensorConnection, type SensorConnection } from './sensorConnection';
+
+export interface Dependencies extends Ports {
+  database: Database;
+}
+
+export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
+  calendar: Calendar;
+  dateFormatter: DateFormatter;
+  rideHistory: RideHistory;
+  riderProfile: RiderProfile;
+  sensorConnection: SensorConnection;
+}
+
+/** `dependencies.database` must have passed `prepareDatabase`. */
+export function createServices(dependencies: Dependencies): Services {
+  const { database, logger, systemSettings } = dependencies;
+  const calendar = createCalendar(dependencies);
+  const dateFormatter = createDateFormatter(systemSettings.getLocale());
+
+  // Each factory declares the subset of `base` or `core` that it uses.
+  const base = {
+    ...dependencies,
+    calendar,
+    dateFormatter,
+    deviceEventRepository: createDeviceEventRepository(database),
+    profileRepository: createProfileRepository(database),
+    rideRepository: createRideRepository(database),
+    sensorRepository: createSensorRepository(database),
+  };
+  const rideHistory = createRideHistory(base);
+  const riderProfile = createRiderProfile(base);
+  const sensorConnection = createSensorConnection(base);
+
+  return {
+    calendar,
+    dateFormatter,
+    logger,
+    rideHistory,
+    riderProfile,
+    sensorConnection,
+    systemSettings,
+  };
+}
