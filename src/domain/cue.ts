@@ -15,3 +15,10 @@ export type CueKind =
 /** Names a bundled sound and the vibration pattern with the same meaning. */
 export type CueTone =
   'low' | 'high' | 'inZone' | 'upperLimit' | 'signalLost' | 'goalMet' | 'notice';
+
+export interface Cue {
+  kind: CueKind;
+  /** Spoken by an 'update', as is `secInTarget`. */
+  bpm: number | null;
+  secInTarget: number;
+}

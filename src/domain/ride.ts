@@ -79,6 +79,11 @@ export interface RideSamples {
   locationSamples: LocationSample[];
 }
 
+/** Converts milliseconds from the start of a ride to the axis of its samples and pauses. */
+export function toRideSec(elapsedMs: number): number {
+  return Math.floor(elapsedMs / 1000);
+}
+
 export function getRideTargetBand(ride: Pick<Ride, 'zoneBands' | 'targetZoneAtRide'>): ZoneBand {
   return getZoneBand(ride.zoneBands, ride.targetZoneAtRide);
 }
