@@ -10,7 +10,10 @@ export interface AudioCue {
 export interface AudioOutput {
   /** Requires the foreground. Prepares ducking and playback with the screen locked. */
   openSession(): Promise<void>;
-  /** One call at a time, in an open session. Always settles, at the latest after a timeout. */
+  /**
+   * One call at a time, in an open session. Rejects when the tone or the speech fails or times out,
+   * and resolves when `closeSession` interrupts it.
+   */
   playCue(cue: AudioCue): Promise<void>;
   /** Idempotent. Interrupts the current cue. */
   closeSession(): Promise<void>;

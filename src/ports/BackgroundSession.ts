@@ -1,6 +1,9 @@
 /** Keeps the ride running while the screen is locked. */
 export interface BackgroundSession {
-  /** Rejects when the session cannot start; the ride then runs only with the screen on. */
+  /**
+   * Rejects when the session cannot start; the ride then runs only with the screen on. On a running
+   * session, it only updates `hasLocationUpdates`.
+   */
   startSession(options: { hasLocationUpdates: boolean }): Promise<void>;
   /**
    * Called for each sample while riding. Where the process can be suspended between samples, it

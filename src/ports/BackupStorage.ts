@@ -16,8 +16,8 @@ export interface DatabaseCopy {
 export interface BackupStorage {
   /** Writes a vacuumed copy of the app's database to the cache, off the JavaScript thread. Returns its URI. */
   writeBackupFile(fileName: string): Promise<string>;
-  /** Resolves to null on cancel. */
+  /** Resolves to null on cancel. On iOS it leaves a cached copy, until that is opened or deleted. */
   pickFile(): Promise<PickedFile | null>;
-  /** Opens a private, writable copy: migrating it never changes the rider's file. */
+  /** Once per picked file. Opens a private copy: migrating it never changes the rider's file. */
   openDatabaseCopy(file: PickedFile): Promise<DatabaseCopy>;
 }

@@ -4,7 +4,7 @@ export interface HrConnectionRequest {
   sensorId: string;
   /** During a ride an attempt may stay pending without a timeout. */
   isRiding: boolean;
-  /** Called at most once, before any reading. */
+  /** Called at most once, when the sensor first sends data, and before any reading. */
   onConnected(): void;
   /** `bpm` is an integer as the sensor reported it; the caller validates its range. */
   onReading(reading: HrReading): void;

@@ -13,8 +13,8 @@ export interface StrapScanner {
   /** Shows no system prompt. */
   getAccess(): Promise<BluetoothAccess>;
   requestAccess(): Promise<BluetoothAccess>;
-  /** Reports changes of the radio's state once permission is granted. Shows no system prompt. */
+  /** Reports changes of the radio's state once `getAccess` or `requestAccess` has found permission. */
   subscribeToAccess(listener: (access: BluetoothAccess) => void): Unsubscribe;
-  /** Scans for heart-rate sensors until unsubscribed. */
+  /** Scans for heart-rate sensors until unsubscribed or replaced by another scan. Requires access. */
   startScan(listener: ScanListener): Unsubscribe;
 }
