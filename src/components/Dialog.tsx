@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors, type Tone } from '../theme/colors';
+import { SCREEN_MARGIN } from '../theme/layout';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+interface DialogProps extends PropsWithChildren {
+  icon: LucideIcon;
+  /** 'danger' makes the confirming button destructive. */
+  tone?: Tone;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  /** Also called by Android's back button. */
+  onCancel: () => void;
+}
+
+/** Visible while mounted. */
+export function Dialog({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}: DialogProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}
+      >
+        <Card style={styles.card} onAccessibilityEscape={onCancel}>
+          <IconBadge icon={icon} tone={tone} size={56} />
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          {children}
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={tone === 'danger' ? 'destructive' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  card: { width: '100%', maxWidth: 420, padding: 22 },
+  actions: { gap: 10, marginTop: 8 },
+});

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CARD_GAP, SCREEN_MARGIN } from '../theme/layout';
+import { NavigationBar } from './NavigationBar';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
+  /** 'stack' has a Back button. 'tab' ends at the tab bar. 'root' has neither. */
+  kind?: 'stack' | 'tab' | 'root';
+  /** Opposite the Back button. */
+  navigationAction?: ReactNode;
+  /** Stays under the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({
+  kind = 'stack',
+  navigationAction,
+  footer,
+  children,
+  title,
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = {
+    paddingBottom: kind === 'tab' ? CARD_GAP : Math.max(insets.bottom + 4, CARD_GAP),
+  };
+  return (
+    <ScreenFrame>
+      {kind === 'stack' && <NavigationBar action={navigationAction} />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          kind === 'stack' && styles.stackContent,
+          !footer && bottomPadding,
+        ]}
+      >
+        {title !== undefined && <ScreenHeader title={title} {...header} />}
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 6,
+  },
+  stackContent: { paddingTop: 2 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+});

@@ -1,0 +1,10 @@
+export const SCREEN_MARGIN = 20;
+export const MAX_CONTENT_WIDTH = 560;
+export const CARD_RADIUS = 24;
+export const CARD_PADDING = 18;
+export const CARD_GAP = 14;
+export const CONTROL_RADIUS = 16;
+export const MIN_TOUCH_SIZE = 48;
+export const RIDE_TOUCH_SIZE = 72;
+export const PRESSED_OPACITY = 0.65;
+export const DISABLED_OPACITY = 0.4;
