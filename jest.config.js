@@ -9,6 +9,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

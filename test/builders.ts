@@ -4,6 +4,9 @@ import type { HrSample, LocationSample, Ride } from '../src/domain/ride';
 import type { SensorIdentity } from '../src/domain/sensor';
 import { calculateZoneBands } from '../src/domain/zones';
 
+/** Thursday 13 May 2027, 09:00 UTC. */
+export const TEST_EPOCH_MS = Date.parse('2027-05-13T09:00:00Z');
+
 export const TEST_STRAP: SensorIdentity = { id: 'polar-h10', kind: 'strap', name: 'Polar H10' };
 
 /** Aged 60 in 2027: the maximum is 166 bpm, zone 1 is 83–100, and the target, zone 2, is 100–116. */

@@ -11,10 +11,7 @@ import { createSensorRepository } from '../src/database/sensorRepository';
 import type { Profile } from '../src/domain/profile';
 import type { Ride } from '../src/domain/ride';
 import type { SensorIdentity } from '../src/domain/sensor';
-import { buildProfile, TEST_STRAP } from './builders';
-
-/** Thursday 13 May 2027, 09:00 UTC. */
-export const TEST_EPOCH_MS = Date.parse('2027-05-13T09:00:00Z');
+import { buildProfile, TEST_EPOCH_MS, TEST_STRAP } from './builders';
 
 /** The fake ports and the database of one phone. Pass it to `createServices` or `renderApp`. */
 export interface TestDevice extends FakePorts, SqlJsDatabase {
@@ -74,7 +71,6 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
       device.locationSource.access = ports.locationSource.access;
       device.notifier.permission = ports.notifier.permission;
       device.healthStore.savedWorkouts = [...ports.healthStore.savedWorkouts];
-      appDatabase.client.close();
       return device;
     },
   };
@@ -93,8 +89,9 @@ export async function createConfiguredDevice(
   const { profile, sensor = TEST_STRAP, rides = [] } = options;
   const device = await createTestDevice(options);
   createProfileRepository(device.database).replaceProfile(buildProfile(profile));
-  if (sensor)
-    {createSensorRepository(device.database).savePreferredSensor(sensor, device.clock.getEpochMs());}
+  if (sensor) {
+    createSensorRepository(device.database).savePreferredSensor(sensor, device.clock.getEpochMs());
+  }
   for (const ride of rides) device.rideRepository.insertRide(ride);
   device.strapScanner.setAccess('granted');
   device.locationSource.access = 'granted';

@@ -69,8 +69,9 @@ export function createFakeHrSource(clock: Clock): FakeHrSource {
   clock.subscribeToTicks(() => {
     if (request && !isConnected) settleAttempt();
     const bpm = sequence[sequenceIndex++ % sequence.length] ?? null;
-    if (isConnected && bpm !== null)
-      {request?.onReading({ bpm, monotonicMs: clock.getMonotonicMs() });}
+    if (isConnected && bpm !== null) {
+      request?.onReading({ bpm, monotonicMs: clock.getMonotonicMs() });
+    }
   });
 
   return source;

@@ -32,8 +32,9 @@ export function createFakeLocationSource(clock: Clock): FakeLocationSource {
     },
 
     async startUpdates(newListener) {
-      if (source.access !== 'granted')
-        {throw new Error(`access must be granted, received ${source.access}`);}
+      if (source.access !== 'granted') {
+        throw new Error(`access must be granted, received ${source.access}`);
+      }
       listener = newListener;
     },
 

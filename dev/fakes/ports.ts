@@ -66,7 +66,6 @@ export function createFakePorts({
     fileSharing,
     hapticOutput: createFakeHapticOutput(),
     healthStore: createFakeHealthStore(isIos ? 'Apple Health' : 'Health Connect'),
-    locationSource: createFakeLocationSource(clock),
     logger: createFakeLogger(),
     notifier: createFakeNotifier(),
     pdfRenderer: createFakePdfRenderer(fileSharing),
@@ -77,5 +76,7 @@ export function createFakePorts({
     watch: isIos
       ? { source: createFakeHrSource(clock), connection: createFakeWatchConnection() }
       : null,
+    // Last, so that the reading of each tick precedes its fix.
+    locationSource: createFakeLocationSource(clock),
   };
 }

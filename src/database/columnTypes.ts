@@ -23,8 +23,9 @@ export const zoneState = customType<{ data: ZoneState; driverData: number }>({
   toDriver: (state) => ZONE_STATES.indexOf(state),
   fromDriver(stateIndex) {
     const state = ZONE_STATES[stateIndex];
-    if (!state)
-      {throw new RangeError(`state must be an integer from 0 to 3, received ${stateIndex}`);}
+    if (!state) {
+      throw new RangeError(`state must be an integer from 0 to 3, received ${stateIndex}`);
+    }
     return state;
   },
 });

@@ -6,7 +6,10 @@ import { createSensorRepository } from '../database/sensorRepository';
 import { createDateFormatter, type DateFormatter } from '../domain/dateFormatter';
 import type { Ports } from '../ports/Ports';
 import { createCalendar, type Calendar } from './calendar';
+import { createCuePlayer, type CuePlayer } from './cuePlayer';
+import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
 import { createRideHistory, type RideHistory } from './rideHistory';
+import { createRidePermissions, type RidePermissions } from './ridePermissions';
 import { createRiderProfile, type RiderProfile } from './riderProfile';
 import { createSensorConnection, type SensorConnection } from './sensorConnection';
 
@@ -17,7 +20,10 @@ export interface Dependencies extends Ports {
 export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
   calendar: Calendar;
   dateFormatter: DateFormatter;
+  cuePlayer: CuePlayer;
   rideHistory: RideHistory;
+  ridePermissions: RidePermissions;
+  rideRecorder: RideRecorder;
   riderProfile: RiderProfile;
   sensorConnection: SensorConnection;
 }
@@ -42,11 +48,18 @@ export function createServices(dependencies: Dependencies): Services {
   const riderProfile = createRiderProfile(base);
   const sensorConnection = createSensorConnection(base);
 
+  const core = { ...base, rideHistory, riderProfile, sensorConnection };
+  const cuePlayer = createCuePlayer(core);
+  const rideRecorder = createRideRecorder({ ...core, cuePlayer });
+
   return {
     calendar,
+    cuePlayer,
     dateFormatter,
     logger,
     rideHistory,
+    ridePermissions: createRidePermissions(core),
+    rideRecorder,
     riderProfile,
     sensorConnection,
     systemSettings,

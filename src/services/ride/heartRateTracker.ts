@@ -55,8 +55,9 @@ export function createHeartRateTracker(options: TrackerOptions): HeartRateTracke
       const reading = readings.at(-1);
       if (!reading || (band?.hasHeld && limit?.hasHeld)) return;
       // The age limit keeps one stray reading before a dropout from changing the state.
-      if (nowMs - reading.atMs < MAX_SAMPLE_INTERVAL_SEC * 1000)
-        {sendMeasurement(reading.bpm, nowMs);}
+      if (nowMs - reading.atMs < MAX_SAMPLE_INTERVAL_SEC * 1000) {
+        sendMeasurement(reading.bpm, nowMs);
+      }
     },
 
     resumeTracking(nowMs) {

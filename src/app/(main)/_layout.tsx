@@ -1,0 +1,3 @@
+export { StackNavigator as default } from '../../screens/navigation/StackNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

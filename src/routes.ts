@@ -1,0 +1,2 @@
+/** Separate from App because only Metro implements `require.context`. */
+export const routes = require.context('./app');
