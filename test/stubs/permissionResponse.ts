@@ -1,0 +1,5 @@
+/** The responses of Expo's permission modules. */
+export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+export const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
+export const DENIED_ONCE = { status: 'denied', granted: false, canAskAgain: true };
+export const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
