@@ -1,0 +1,99 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import type { DateFormatter } from '../dateFormatter';
+import { formatBpmRange } from '../format';
+import type { LocalDate } from '../localDate';
+import {
+  calculateAge,
+  calculateProfileMaxHr,
+  getProfileTargetBand,
+  type Profile,
+} from '../profile';
+import { getRideTargetBand, type Ride } from '../ride';
+import { calculateReport, type ReportFigures } from './report';
+
+/** More would not fit on one line of the page. */
+const MAX_LISTED_RANGE_COUNT = 2;
+
+const CUSTOM_RANGE_SOURCES = {
+  rider: 'Chosen by the rider.',
+  doctor: 'From a doctor, as entered by the rider.',
+  talkTest: 'Set around the average of a ride on which the rider could talk comfortably.',
+};
+
+export interface ReportRow extends ReportFigures {
+  label: string;
+  /** `inTargetMin` relative to the highest week's, from 0 to 1. */
+  barRatio: number;
+}
+
+/** What the preview and the PDF both show. */
+export interface ReportContent {
+  period: string;
+  targetRange: string;
+  /** The origin of `targetRange` first, then the facts that qualify it. */
+  rangeNotes: string[];
+  rows: ReportRow[];
+  total: ReportFigures;
+}
+
+interface ReportInput {
+  profile: Profile;
+  /** The saved rides of `getReportQueryRange(today)`. */
+  rides: Ride[];
+  today: LocalDate;
+  dateFormatter: DateFormatter;
+}
+
+function describeRangeSource(profile: Profile, today: LocalDate): string {
+  if (profile.zoneMethod === 'custom') {
+    return CUSTOM_RANGE_SOURCES[profile.customZoneSource ?? 'rider'];
+  }
+  // At a maximum of 100, the bounds in bpm equal the percentages.
+  const percentages = formatBpmRange(
+    getProfileTargetBand({ ...profile, maxHrOverride: 100 }, today),
+  );
+  const maxHrSource =
+    profile.maxHrOverride === null
+      ? `estimated for age ${calculateAge(profile.birthYear, today)}`
+      : 'entered by the rider';
+  return `${percentages}% of a maximum of ${calculateProfileMaxHr(profile, today)} bpm, ${maxHrSource}.`;
+}
+
+/** A ride's minutes in zone count against the range that it was ridden with. */
+function describeOtherRanges(rides: Ride[], targetRange: string): string | null {
+  const bands = sortBy(rides.map(getRideTargetBand), ['lowBpm', 'highBpm']);
+  const ranges = uniq(bands.map(formatBpmRange)).filter((range) => range !== targetRange);
+  if (ranges.length === 0) return null;
+  return ranges.length <= MAX_LISTED_RANGE_COUNT
+    ? `Earlier rides used ${ranges.join(' and ')} bpm.`
+    : `Earlier rides used ranges from ${ranges[0]} to ${ranges.at(-1)} bpm.`;
+}
+
+export function buildReportContent({
+  profile,
+  rides,
+  today,
+  dateFormatter,
+}: ReportInput): ReportContent {
+  const report = calculateReport(rides, today);
+  const { startDate, endDate } = report.range;
+  const targetRange = formatBpmRange(getProfileTargetBand(profile, today));
+  const highestWeekMin = Math.max(1, ...report.weeks.map((week) => week.inTargetMin));
+  return {
+    period: `${dateFormatter.formatFullDate(startDate)} – ${dateFormatter.formatFullDate(endDate)}`,
+    targetRange,
+    rangeNotes: [
+      describeRangeSource(profile, today),
+      describeOtherRanges(report.rides, targetRange),
+      profile.upperLimitBpm === null ? null : `Upper limit: ${profile.upperLimitBpm} bpm.`,
+      profile.takesHrMedication ? 'The rider reports medication that affects heart rate.' : null,
+    ].filter((note) => note !== null),
+    rows: report.weeks.map((week) => ({
+      ...week,
+      label: dateFormatter.formatDateRange(week),
+      barRatio: week.inTargetMin / highestWeekMin,
+    })),
+    total: report.total,
+  };
+}
