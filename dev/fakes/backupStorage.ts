@@ -3,7 +3,9 @@ import type { BackupStorage } from '../../src/ports/BackupStorage';
 import type { FakeFileSharing } from './fileSharing';
 import { openSqlJsDatabase, type SqlJsDatabase } from './sqlJsDatabase';
 
-export interface FakePickedFile {
+const HEADER_SIZE_BYTES = 100;
+
+interface FakePickedFile {
   name: string;
   content: Uint8Array;
   /** Overrides the length of `content`, to simulate a file too large to allocate. */
@@ -13,6 +15,7 @@ export interface FakePickedFile {
 export interface FakeBackupStorage extends BackupStorage {
   /** The document picker's next result. Null cancels. */
   fileToPick: FakePickedFile | null;
+  deleteCachedFile(uri: string): Promise<void>;
 }
 
 interface Options {
@@ -40,7 +43,8 @@ export function createFakeBackupStorage({
     async pickFile() {
       if (!storage.fileToPick) return null;
       const { name, content, sizeBytes = content.length } = storage.fileToPick;
-      return { uri: fileSharing.addCachedFile({ name, content }), name, sizeBytes };
+      const uri = fileSharing.addCachedFile({ name: `picked/${name}`, content });
+      return { uri, name, sizeBytes };
     },
 
     async openDatabaseCopy({ uri }) {
@@ -49,11 +53,17 @@ export function createFakeBackupStorage({
       const { client, database } = openSqlJsDatabase(sqlJs, content);
       return {
         database,
+        header: content.subarray(0, HEADER_SIZE_BYTES),
+        sizeBytes: content.length,
         async close() {
           client.close();
           fileSharing.cachedFiles.delete(uri);
         },
       };
+    },
+
+    async deleteCachedFile(uri) {
+      fileSharing.cachedFiles.delete(uri);
     },
   };
   return storage;

@@ -1,0 +1,1 @@
+export { CuesScreen as default } from '../../screens/settings/CuesScreen';

@@ -1,0 +1,1 @@
+export { LockedScreenHelpScreen as default } from '../../screens/settings/LockedScreenHelpScreen';
