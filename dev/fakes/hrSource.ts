@@ -18,8 +18,14 @@ export interface FakeHrSource extends HrSource {
   isConnected(): boolean;
 }
 
-/** An attempt settles on the next tick, and each tick while connected sends one reading. */
-export function createFakeHrSource(clock: Clock): FakeHrSource {
+/**
+ * An attempt settles on the next tick, and each tick while connected sends one reading. A tick for
+ * which `isTransmitting` returns false does neither.
+ */
+export function createFakeHrSource(
+  clock: Clock,
+  isTransmitting: (bpm: number | null) => boolean = () => true,
+): FakeHrSource {
   let request: HrConnectionRequest | null = null;
   let isConnected = false;
   let sequence: BpmSequence = [null];
@@ -67,8 +73,9 @@ export function createFakeHrSource(clock: Clock): FakeHrSource {
   }
 
   clock.subscribeToTicks(() => {
-    if (request && !isConnected) settleAttempt();
     const bpm = sequence[sequenceIndex++ % sequence.length] ?? null;
+    if (!isTransmitting(bpm)) return;
+    if (request && !isConnected) settleAttempt();
     if (isConnected && bpm !== null) {
       request?.onReading({ bpm, monotonicMs: clock.getMonotonicMs() });
     }

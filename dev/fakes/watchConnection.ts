@@ -1,7 +1,9 @@
 import type { CueTone } from '../../src/domain/cue';
 import { createEmitter } from '../../src/domain/emitter';
 import type { WatchStatus } from '../../src/domain/sensor';
+import type { Clock } from '../../src/ports/Clock';
 import type { WatchConnection } from '../../src/ports/WatchConnection';
+import { createFakeHrSource, type FakeHrSource } from './hrSource';
 
 export interface FakeWatchConnection extends WatchConnection {
   isWorkoutRunning: boolean;
@@ -38,4 +40,16 @@ export function createFakeWatchConnection(): FakeWatchConnection {
     },
   };
   return connection;
+}
+
+export interface FakeWatch {
+  source: FakeHrSource;
+  connection: FakeWatchConnection;
+}
+
+/** Like the watch app, it sends only during a workout, and connects with its first reading. */
+export function createFakeWatch(clock: Clock): FakeWatch {
+  const connection = createFakeWatchConnection();
+  const source = createFakeHrSource(clock, (bpm) => connection.isWorkoutRunning && bpm !== null);
+  return { source, connection };
 }
