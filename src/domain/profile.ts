@@ -1,5 +1,5 @@
 import { parseLocalDate, type DateRange, type LocalDate } from './localDate';
-import { calculateZoneBands, getZoneBand, type Zone, type ZoneBand } from './zones';
+import { calculateZoneBands, getZoneBand, type BpmRange, type Zone, type ZoneBand } from './zones';
 
 export type Units = 'km' | 'mi';
 
@@ -55,6 +55,23 @@ export const PROFILE_DEFAULTS: Omit<Profile, 'id' | 'birthYear' | 'units' | 'dis
     healthSaveOn: false,
   };
 
+/** Regions whose road signs are in miles. */
+const MILE_REGION_CODES = ['US', 'GB', 'GG', 'IM', 'JE', 'AS', 'GU', 'MP', 'PR', 'VI', 'LR', 'MM'];
+const RESTING_HR_MARGIN_BPM = 10;
+
+export type RiderSettings = Pick<
+  Profile,
+  'birthYear' | 'restingHr' | 'maxHrOverride' | 'takesHrMedication'
+>;
+export type TargetSettings = Pick<
+  Profile,
+  'zoneMethod' | 'customZoneBands' | 'customZoneSource' | 'targetZone'
+>;
+/** Everything that setup asks for. */
+export type SetupSettings = RiderSettings &
+  TargetSettings &
+  Pick<Profile, 'upperLimitBpm' | 'dailyGoalMin' | 'programStart'>;
+
 type MaxHrSettings = Pick<Profile, 'birthYear' | 'maxHrOverride'>;
 export type ZoneSettings = MaxHrSettings &
   Pick<Profile, 'zoneMethod' | 'customZoneBands' | 'targetZone'>;
@@ -81,4 +98,21 @@ export function canPromptForEffort(
   profile: Pick<Profile, 'takesHrMedication' | 'zoneMethod'>,
 ): boolean {
   return !(profile.takesHrMedication && profile.zoneMethod === 'age');
+}
+
+export function isUpperLimitUnderTarget(
+  settings: ZoneSettings & Pick<Profile, 'upperLimitBpm'>,
+  today: LocalDate,
+): boolean {
+  const { upperLimitBpm } = settings;
+  return upperLimitBpm !== null && upperLimitBpm < getProfileTargetBand(settings, today).highBpm;
+}
+
+/** Also true when `targetBand` starts under `restingHr`. */
+export function isTargetNearRestingHr(targetBand: BpmRange, restingHr: number): boolean {
+  return targetBand.lowBpm - restingHr <= RESTING_HR_MARGIN_BPM;
+}
+
+export function getRegionUnits(regionCode: string | null): Units {
+  return regionCode !== null && MILE_REGION_CODES.includes(regionCode) ? 'mi' : 'km';
 }

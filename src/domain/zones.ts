@@ -18,6 +18,24 @@ export const ZONE_NAMES: Record<Zone, string> = {
   5: 'Very hard',
 };
 
+export const CUSTOM_ZONE_LIMITS: BpmRange = { lowBpm: 40, highBpm: 220 };
+
+/** `boundsBpm` holds the start of each zone, then the end of zone 5. */
+export function createZoneBands(boundsBpm: number[]): ZoneBand[] {
+  return ZONES.map((zone) => {
+    const [lowBpm, highBpm] = boundsBpm.slice(zone - 1);
+    if (lowBpm === undefined || highBpm === undefined) {
+      throw new RangeError(`boundsBpm must have 6 elements, received ${boundsBpm.length}`);
+    }
+    return { zone, lowBpm, highBpm };
+  });
+}
+
+/** The inverse of `createZoneBands`. */
+export function listZoneBounds(zoneBands: ZoneBand[]): number[] {
+  return [...zoneBands.map((band) => band.lowBpm), getZoneBand(zoneBands, 5).highBpm];
+}
+
 /** Zone 1 spans 50–60% of `maxHr`, and each further zone the next 10%. */
 export function calculateZoneBands(maxHr: number): ZoneBand[] {
   return ZONES.map((zone) => ({

@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useState, type ReactNode } from 'react';
+import { Dialog } from './Dialog';
+
+/** Asks before the Back button, the back gesture or Android's back button closes the screen. */
+export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <Dialog
+      icon={PencilOff}
+      tone="danger"
+      title="Discard your changes?"
+      message="You haven’t saved what you changed here."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
