@@ -1,10 +1,10 @@
 import type { Cue, CueKind, CueTone } from '../domain/cue';
 import { CUE_TONES, getCueText, isCueAudible, isCueHaptic } from '../domain/cues/cueContent';
 import { createEmitter, type Unsubscribe } from '../domain/emitter';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { AudioCue } from '../ports/AudioOutput';
 import type { Ports } from '../ports/Ports';
 import type { RiderProfile } from './riderProfile';
-import { createTaskQueue } from './taskQueue';
 
 const PREVIEW_VALUES = { bpm: 108, secInTarget: 720 };
 

@@ -1,7 +1,7 @@
 import type { RideSnapshot } from '../../domain/activeRide';
+import { createTaskQueue, type TaskQueue } from '../../domain/taskQueue';
 import type { LocationListener } from '../../ports/LocationSource';
 import type { Ports } from '../../ports/Ports';
-import { createTaskQueue, type TaskQueue } from '../taskQueue';
 
 type ResourceStatus = Pick<RideSnapshot, 'locationAccess' | 'hasBackgroundError'>;
 
