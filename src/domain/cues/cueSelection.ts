@@ -189,7 +189,12 @@ function recordCue(state: CueState, kind: CueKind, { nowMs, totals }: RideCondit
     case 'paused':
       return { ...state, isPauseAnnounced: true, isSignalLossAnnounced: false };
     case 'resumed':
-      return { ...state, isPauseAnnounced: false, isPauseReminderPlayed: false };
+      return {
+        ...state,
+        episode: startEpisode('none', nowMs, false),
+        isPauseAnnounced: false,
+        isPauseReminderPlayed: false,
+      };
     case 'movingWhilePaused':
       return { ...state, isPauseReminderPlayed: true };
     case 'goalMet':

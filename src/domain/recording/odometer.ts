@@ -50,7 +50,8 @@ export function startOdometer(fix: LocationSample, distanceM = 0): Odometer {
 export function advanceOdometer(odometer: Odometer | null, fix: LocationSample): Odometer {
   if (!odometer) return startOdometer(fix);
 
-  const step = measureSegment(odometer.lastAcceptedFix, fix);
+  const { lastAcceptedFix, referenceFix } = odometer;
+  const step = measureSegment(lastAcceptedFix, fix);
   if (step.speedMps > MAX_SPEED_MPS) {
     const rejectedFixCount = odometer.rejectedFixCount + 1;
     // A run of jumps means that the accepted fix was the wrong one.
@@ -59,7 +60,7 @@ export function advanceOdometer(odometer: Odometer | null, fix: LocationSample):
       : startOdometer(fix, odometer.distanceM);
   }
 
-  const travel = measureSegment(odometer.referenceFix, fix);
+  const travel = referenceFix === lastAcceptedFix ? step : measureSegment(referenceFix, fix);
   const reportsStandstill = fix.speedMps !== null && fix.speedMps < DRIFT_SPEED_MPS;
   const isDrift = reportsStandstill && travel.distanceM < DRIFT_RADIUS_M;
   const isReportedSpeedStuck = isDrift ? odometer.isReportedSpeedStuck : reportsStandstill;
@@ -69,7 +70,7 @@ export function advanceOdometer(odometer: Odometer | null, fix: LocationSample):
     distanceM: odometer.distanceM + (isDrift ? 0 : travel.distanceM),
     speedMps: isReportedSpeedStuck ? derivedSpeedMps : (fix.speedMps ?? derivedSpeedMps),
     lastAcceptedFix: fix,
-    referenceFix: isDrift ? odometer.referenceFix : fix,
+    referenceFix: isDrift ? referenceFix : fix,
     rejectedFixCount: 0,
     isReportedSpeedStuck,
   };

@@ -71,13 +71,16 @@ export function createRideRecorder(dependencies: Dependencies): RideRecorder {
     return lastReading && lastReading.monotonicMs >= minMonotonicMs ? lastReading.bpm : null;
   }
 
-  function startSession(ride: UnsavedRide): void {
+  function startSession(command: 'start' | 'continue', ride: UnsavedRide): void {
     session = createRideSession(dependencies, {
       unsavedRide: ride,
       resources,
       isMuted: () => isMuted,
       onSnapshot: (snapshot) => store.setState({ phase: 'recording', snapshot }, true),
     });
+    // Creating the session reads the database. If that throws, the phase has not changed yet.
+    sendCommand(command);
+    unsavedRide = ride;
     session.startSession(getCurrentBpm());
   }
 
@@ -119,17 +122,16 @@ export function createRideRecorder(dependencies: Dependencies): RideRecorder {
     subscribeToSavedRides: savedRides.subscribe,
 
     startRide() {
+      if (!canSendCommand('start')) return;
       const ride = createNewRide(riderProfile.getProfile(), {
         id: createUuid(),
         startedAtMs: clock.getEpochMs(),
         utcOffsetMin: clock.getUtcOffsetMin(),
         sensorKind: sensorConnection.store.getState().sensor?.kind ?? 'strap',
       });
-      if (!sendCommand('start')) return;
       isMuted = false;
       cuePlayer.resetAssistAdvice();
-      unsavedRide = createUnsavedRide(dependencies, { ride, isStored: false });
-      startSession(unsavedRide);
+      startSession('start', createUnsavedRide(dependencies, { ride, isStored: false }));
     },
 
     pauseRide() {
@@ -148,9 +150,9 @@ export function createRideRecorder(dependencies: Dependencies): RideRecorder {
     },
 
     continueRide() {
-      if (unsavedRide?.canContinue() && sendCommand('continue')) {
+      if (canSendCommand('continue') && unsavedRide?.canContinue()) {
         unsavedRide.startPauseAtLastFlush();
-        startSession(unsavedRide);
+        startSession('continue', unsavedRide);
       } else {
         publishStoppedRide();
       }

@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import type { RideRepository } from '../../database/rideRepository';
 import { createRecording, type Recording } from '../../domain/recording/recording';
 import {
@@ -45,18 +44,20 @@ export function createUnsavedRide(
 ): UnsavedRide {
   let { ride, isStored } = initial;
   let buffer: RideSamples = { hrSamples: [], locationSamples: [] };
+  let recording: Recording | null = null;
   let hasStorageError = false;
   // Monotonic time does not survive a restart, so the wall clock measures the time since a kill.
   const downtimeMs = isStored ? Math.max(0, clock.getEpochMs() - ride.endedAtMs) : 0;
   const originMs = Math.floor(clock.getMonotonicMs()) - downtimeMs - getLastFlushMs();
 
-  // Lazy, because saving or discarding a recovered ride needs none of its samples.
-  const getRecording = once(() =>
-    createRecording(ride, {
-      hrSamples: initial.isStored ? rideRepository.listHrSamples(ride.id) : [],
-      locationSamples: initial.isStored ? rideRepository.listLocationSamples(ride.id) : [],
-    }),
-  );
+  /** Lazy, because saving or discarding a recovered ride needs none of its samples. */
+  function getRecording(): Recording {
+    recording ??= createRecording(ride, {
+      hrSamples: rideRepository.listHrSamples(ride.id),
+      locationSamples: rideRepository.listLocationSamples(ride.id),
+    });
+    return recording;
+  }
 
   function getLastFlushMs(): number {
     return ride.endedAtMs - ride.startedAtMs;

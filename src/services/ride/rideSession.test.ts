@@ -1,0 +1,166 @@
+import { buildFix } from '../../../test/rideBuilders';
+import { startTestRide } from '../../../test/testRide';
+import { calculateZoneBands } from '../../domain/zones';
+
+describe('snapshot', () => {
+  test('changes once per riding second', async () => {
+    const ride = await startTestRide();
+    await ride.sendBpm(108, 10);
+    const listener = jest.fn();
+    ride.recorder.store.subscribe(listener);
+
+    await ride.sendBpm(108, 30);
+
+    expect(listener).toHaveBeenCalledTimes(30);
+  });
+
+  test.each([
+    ['reading', 9],
+    ['noSignal', 10],
+  ])("has status '%s' after %i s when the sensor never connects", async (expected, durationSec) => {
+    const ride = await startTestRide();
+    ride.device.strapSource.connectionMode = 'pending';
+
+    await ride.sendBpm(108, durationSec);
+
+    expect(ride.getSnapshot().status).toBe(expected);
+  });
+
+  test('counts 600 s in target for 10 minutes in the band and 5 above it', async () => {
+    const ride = await startTestRide();
+
+    await ride.sendBpm(108, 600);
+    await ride.sendBpm(130, 300);
+
+    expect(ride.getSnapshot().secInTarget).toBe(600);
+  });
+
+  test.each([
+    ['reading', 4],
+    ['inZone', 5],
+  ])("has status '%s' %i s after a resume", async (expectedStatus, durationSec) => {
+    const ride = await startTestRide();
+    ride.recorder.pauseRide();
+    await ride.sendBpm(108, 20);
+
+    ride.recorder.resumeRide();
+    await ride.sendBpm(108, durationSec);
+
+    expect(ride.getSnapshot().status).toBe(expectedStatus);
+  });
+});
+
+describe('settings', () => {
+  test('applies a cue setting that changes during the ride', async () => {
+    const ride = await startTestRide();
+    await ride.sendBpm(130, 10);
+
+    ride.services.riderProfile.updateProfile({ repeatSec: 30 });
+    await ride.sendBpm(130, 30);
+
+    expect(ride.listCues().at(-1)).toEqual([36, 'high']);
+  });
+
+  test('keeps the target band when the profile changes during the ride', async () => {
+    const ride = await startTestRide();
+
+    ride.services.riderProfile.updateProfile({ targetZone: 4 });
+    await ride.sendBpm(108, 10);
+
+    expect(ride.getSnapshot().status).toBe('inZone');
+  });
+
+  test('gives no effort cue to a medicated rider whose ride has age-based zones', async () => {
+    const ride = await startTestRide({ profile: { takesHrMedication: true } });
+    ride.recorder.endRide();
+    const customZoneBands = calculateZoneBands(140);
+    ride.services.riderProfile.updateProfile({ zoneMethod: 'custom', customZoneBands });
+
+    ride.recorder.continueRide();
+    await ride.sendBpm(70, 30);
+
+    expect(ride.listCues()).toEqual([[0, 'resumed']]);
+  });
+
+  test('gives effort cues to a medicated rider with a personal range', async () => {
+    const customZoneBands = calculateZoneBands(140);
+    const ride = await startTestRide({
+      profile: { takesHrMedication: true, zoneMethod: 'custom', customZoneBands },
+    });
+
+    await ride.sendBpm(70, 30);
+
+    expect(ride.listCues()).toEqual([[6, 'warmUp']]);
+  });
+
+  test("emits only 'upperLimit' to cue listeners while muted", async () => {
+    const ride = await startTestRide({ profile: { upperLimitBpm: 135 } });
+    const tones = [];
+    ride.recorder.subscribeToCues((tone) => tones.push(tone));
+
+    ride.recorder.setMuted(true);
+    await ride.sendBpm(130, 10);
+    await ride.sendBpm(140, 10);
+
+    expect(tones).toEqual(['upperLimit']);
+  });
+
+  test('gives the pedal-assist advice again in the next ride', async () => {
+    const { device, recorder, sendBpm } = await startTestRide();
+    await sendBpm(130, 10);
+    recorder.discardRide();
+
+    recorder.startRide();
+    await sendBpm(130, 10);
+
+    expect(device.audioOutput.playedCues[1].text).toContain('pedal assist');
+  });
+});
+
+describe('fixes', () => {
+  /** `emitFixes` takes the seconds, from the start, of fixes that move north at 5 m/s. */
+  async function startRideWithoutFixes() {
+    const ride = await startTestRide();
+    const { clock, locationSource } = ride.device;
+    const startMs = clock.getMonotonicMs();
+    locationSource.speedMps = null;
+    function emitFixes(...timesSec) {
+      locationSource.emitFixes(
+        timesSec.map((t) => ({ ...buildFix(t, t * 5), monotonicMs: startMs + t * 1000 })),
+      );
+    }
+    return { ...ride, emitFixes };
+  }
+
+  test('splits a late batch at the pause that it spans', async () => {
+    const ride = await startRideWithoutFixes();
+    await ride.sendBpm(108, 10);
+    ride.recorder.pauseRide();
+    await ride.sendBpm(108, 10);
+    ride.recorder.resumeRide();
+    await ride.sendBpm(108, 10);
+
+    ride.emitFixes(0, 5, 10, 15, 20, 25, 30);
+    await ride.sendBpm(108, 1);
+
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(75);
+  });
+
+  test('ignores a fix from before the start', async () => {
+    const ride = await startRideWithoutFixes();
+
+    ride.emitFixes(-2);
+    await ride.sendBpm(108, 1);
+
+    expect(ride.getSnapshot()).toMatchObject({ distanceM: null, speedMps: null });
+  });
+
+  test('checks the deadlines on a fix when no tick arrives', async () => {
+    const ride = await startRideWithoutFixes();
+
+    ride.device.clock.skipTime(10_000);
+    ride.emitFixes(10);
+
+    expect(ride.getSnapshot().status).toBe('noSignal');
+  });
+});
