@@ -1,13 +1,13 @@
 import type { RideRepository } from '../database/rideRepository';
 import { listHealthHeartRates } from '../domain/healthSync';
 import type { Ride } from '../domain/ride';
+import { createTaskQueue } from '../domain/taskQueue';
 import { applyTimeout } from '../domain/timeout';
 import type { HealthStoreResult } from '../ports/HealthStore';
 import type { Ports } from '../ports/Ports';
 import type { RideRecorder } from './ride/rideRecorder';
 import type { RideHistory } from './rideHistory';
 import type { RiderProfile } from './riderProfile';
-import { createTaskQueue } from './taskQueue';
 
 const WRITE_TIMEOUT_MS = 60_000;
 

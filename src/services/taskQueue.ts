@@ -1,1 +1,0 @@
-export { createTaskQueue } from '../domain/taskQueue';
