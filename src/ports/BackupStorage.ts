@@ -9,6 +9,9 @@ export interface PickedFile {
 export interface DatabaseCopy {
   /** Queries throw when the file is not a SQLite database. */
   database: BaseSQLiteDatabase<'sync', unknown>;
+  /** The first 100 bytes, or fewer for a shorter file. */
+  header: Uint8Array;
+  sizeBytes: number;
   /** Closes the connection and deletes the copy. */
   close(): Promise<void>;
 }
@@ -20,4 +23,6 @@ export interface BackupStorage {
   pickFile(): Promise<PickedFile | null>;
   /** Once per picked file. Opens a private copy: migrating it never changes the rider's file. */
   openDatabaseCopy(file: PickedFile): Promise<DatabaseCopy>;
+  /** Deletes a backup or a picked copy. Ignores a missing file and a `uri` outside the cache. */
+  deleteCachedFile(uri: string): Promise<void>;
 }

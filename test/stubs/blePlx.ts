@@ -46,7 +46,7 @@ export function createBleClientStub() {
 
     connectToDevice: jest.fn(async () => {
       if (!stub.isInRange)
-        await new Promise((resolve, reject) => (pendingConnection = { resolve, reject }));
+        {await new Promise((resolve, reject) => (pendingConnection = { resolve, reject }));}
       stub.isConnected = true;
     }),
 

@@ -58,6 +58,10 @@ export function createFileSystemStub() {
       createFile(this.uri, '');
     }
 
+    open() {
+      return { readBytes: (length) => files.get(this.uri).slice(0, length), close: () => {} };
+    }
+
     write(content) {
       files.set(this.uri, content);
     }

@@ -26,7 +26,7 @@ export function createHealthKitStub() {
           (value === undefined || object.metadata[withMetadataKey] === value),
       );
       if (matches.length === 0)
-        throw new Error('Error Domain=com.apple.healthkit Code=11 "No data"');
+        {throw new Error('Error Domain=com.apple.healthkit Code=11 "No data"');}
       stub.objects = stub.objects.filter((object) => !matches.includes(object));
       return matches.length;
     }),

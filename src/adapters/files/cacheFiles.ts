@@ -30,6 +30,15 @@ export function prepareTransferFile(
   return file;
 }
 
+/** Ignores a `uri` outside the transfer directory, which names a file of the rider's. */
+export function deleteTransferFile(
+  { Directory, File, Paths }: FileSystemClient,
+  uri: string,
+): void {
+  const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME);
+  if (uri.startsWith(directory.uri)) deleteIfPresent(new File(uri));
+}
+
 export function deleteCachedFiles({ Directory, Paths }: FileSystemClient): void {
   deleteIfPresent(new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME));
   deleteIfPresent(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));

@@ -114,6 +114,27 @@ describe('pickFile', () => {
   });
 });
 
+describe('deleteCachedFile', () => {
+  test('deletes a backup, and ignores a repeated call', async () => {
+    const { listFileUris, storage } = await createFixture();
+    const uri = await storage.writeBackupFile('rides.backup');
+
+    await storage.deleteCachedFile(uri);
+    await storage.deleteCachedFile(uri);
+
+    expect(listFileUris()).toEqual([]);
+  });
+
+  test("keeps the rider's own file", async () => {
+    const { listFileUris, pickContent, storage } = await createFixture();
+    const { uri } = await pickContent('content');
+
+    await storage.deleteCachedFile(uri);
+
+    expect(listFileUris()).toEqual([ANDROID_URI]);
+  });
+});
+
 describe.each([
   ['Android', ANDROID_URI, [ANDROID_URI]],
   ['iOS', IOS_URI, []],
@@ -124,6 +145,15 @@ describe.each([
     const { database } = await storage.openDatabaseCopy(await pickBackup());
 
     expect(database.all(sql`SELECT note FROM notes`)).toEqual([{ note: 'Windy' }]);
+  });
+
+  test('reports the 100-byte header and the size of the copy', async () => {
+    const { pickBackup, storage } = await createFixture(pickedUri);
+
+    const { header, sizeBytes } = await storage.openDatabaseCopy(await pickBackup());
+
+    expect(Buffer.from(header).toString('latin1')).toMatch(/^SQLite format 3.{85}$/s);
+    expect(sizeBytes).toBe(8192);
   });
 
   test('makes queries throw for a file that is not a database', async () => {

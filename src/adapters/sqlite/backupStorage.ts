@@ -1,15 +1,18 @@
 import type * as DocumentPicker from 'expo-document-picker';
+import type { File } from 'expo-file-system';
 import type { BackupStorage } from '../../ports/BackupStorage';
 import type { Ports } from '../../ports/Ports';
 import {
   createTransferDirectory,
   deleteIfPresent,
+  deleteTransferFile,
   prepareTransferFile,
   type FileSystemClient,
 } from '../files/cacheFiles';
 import { createDrizzleDatabase, openAppConnection, type SqliteClient } from './connection';
 
 const COPY_FILE_NAME = 'restore.db';
+const SQLITE_HEADER_BYTES = 100;
 
 interface Dependencies extends Pick<Ports, 'createUuid'> {
   documentPicker: Pick<typeof DocumentPicker, 'getDocumentAsync'>;
@@ -23,10 +26,21 @@ function toFilePath(fileUri: string): string {
   return decodeURIComponent(fileUri.slice('file://'.length));
 }
 
+function readHeader(file: File): Uint8Array {
+  const handle = file.open();
+  try {
+    return handle.readBytes(SQLITE_HEADER_BYTES);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createBackupStorage(dependencies: Dependencies): BackupStorage {
   const { createUuid, documentPicker, fileSystem, isPickedFileTemporary, sqlite } = dependencies;
 
   return {
+    deleteCachedFile: (uri) => Promise.resolve().then(() => deleteTransferFile(fileSystem, uri)),
+
     async writeBackupFile(fileName) {
       const file = prepareTransferFile(fileSystem, fileName);
       // On the app's connection, each synchronous query would block until the copy is complete.
@@ -60,6 +74,7 @@ export function createBackupStorage(dependencies: Dependencies): BackupStorage {
         const pickedFile = new fileSystem.File(uri);
         const copy = new fileSystem.File(directory, COPY_FILE_NAME);
         await (isPickedFileTemporary ? pickedFile.move(copy) : pickedFile.copy(copy));
+        const header = readHeader(copy);
         const connection = await sqlite.openDatabaseAsync(
           COPY_FILE_NAME,
           { useNewConnection: true },
@@ -67,6 +82,8 @@ export function createBackupStorage(dependencies: Dependencies): BackupStorage {
         );
         return {
           database: createDrizzleDatabase(connection),
+          header,
+          sizeBytes: copy.size,
           close: () => connection.closeAsync().finally(() => deleteIfPresent(directory)),
         };
       } catch (error) {
