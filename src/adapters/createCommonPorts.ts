@@ -73,6 +73,6 @@ export function createCommonPorts(options: PlatformOptions): CommonPorts {
     }),
     logger,
     pdfRenderer: createPdfRenderer(fileSystem, print),
-    screenWakeLock: createScreenWakeLock(keepAwake, logger),
+    screenWakeLock: createScreenWakeLock(keepAwake),
   };
 }
