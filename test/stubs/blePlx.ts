@@ -45,8 +45,9 @@ export function createBleClientStub() {
     connectedDevices: async () => stub.systemConnectedDevices,
 
     connectToDevice: jest.fn(async () => {
-      if (!stub.isInRange)
-        {await new Promise((resolve, reject) => (pendingConnection = { resolve, reject }));}
+      if (!stub.isInRange) {
+        await new Promise((resolve, reject) => (pendingConnection = { resolve, reject }));
+      }
       stub.isConnected = true;
     }),
 

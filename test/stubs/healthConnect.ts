@@ -36,8 +36,9 @@ export function createHealthConnectStub() {
 
     insertRecords(records) {
       const recordTypes = new Set(records.map(({ recordType }) => recordType));
-      if (recordTypes.size !== 1)
-        {throw new Error(`records must have 1 type, received ${recordTypes.size}`);}
+      if (recordTypes.size !== 1) {
+        throw new Error(`records must have 1 type, received ${recordTypes.size}`);
+      }
       return storeRecords(records);
     },
 

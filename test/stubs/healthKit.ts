@@ -25,8 +25,9 @@ export function createHealthKitStub() {
           object.type === type &&
           (value === undefined || object.metadata[withMetadataKey] === value),
       );
-      if (matches.length === 0)
-        {throw new Error('Error Domain=com.apple.healthkit Code=11 "No data"');}
+      if (matches.length === 0) {
+        throw new Error('Error Domain=com.apple.healthkit Code=11 "No data"');
+      }
       stub.objects = stub.objects.filter((object) => !matches.includes(object));
       return matches.length;
     }),

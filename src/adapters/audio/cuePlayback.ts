@@ -1,9 +1,9 @@
 import type * as Audio from 'expo-audio';
 import type * as Speech from 'expo-speech';
 import noop from 'lodash/noop';
+import { applyTimeout } from '../../domain/timeout';
 import type { AudioCue } from '../../ports/AudioOutput';
 import type { Ports } from '../../ports/Ports';
-import { applyTimeout } from '../timeout';
 import { TONE_END_SEC } from './toneTiming';
 
 /** Allows 2 s for the tone and 7 s for speech, whose failure iOS never reports. */

@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
+import { applyTimeout } from '../../domain/timeout';
 import type { BackgroundSession } from '../../ports/BackgroundSession';
 import type { Ports } from '../../ports/Ports';
 import type { BluetoothPermission } from '../bluetooth/bluetoothPermission';
 import { createSerialQueue } from '../serialQueue';
-import { applyTimeout } from '../timeout';
 import { startBackgroundTask, type BackgroundServiceClient } from './backgroundTask';
 
 /** The library reports no error when Android refuses to move the service to the foreground. */

@@ -1,8 +1,8 @@
 import noop from 'lodash/noop';
 import type { Characteristic, Subscription } from 'react-native-ble-plx';
+import { applyTimeout, setTickTimeout } from '../../domain/timeout';
 import type { HrConnection, HrConnectionRequest } from '../../ports/HrSource';
 import type { Ports } from '../../ports/Ports';
-import { applyTimeout, setTickTimeout } from '../timeout';
 import type { BluetoothPermission } from './bluetoothPermission';
 import type { BluetoothRadio } from './bluetoothRadio';
 import {
