@@ -1,14 +1,14 @@
 import type * as KeepAwake from 'expo-keep-awake';
 import noop from 'lodash/noop';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { ScreenWakeLock } from '../ports/ScreenWakeLock';
-import { createSerialQueue } from './serialQueue';
 
 const WAKE_LOCK_TAG = 'ride';
 
 type KeepAwakeClient = Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
 
 export function createScreenWakeLock(keepAwake: KeepAwakeClient): ScreenWakeLock {
-  const queue = createSerialQueue();
+  const queue = createTaskQueue();
 
   function deactivateTag(): Promise<void> {
     // Android rejects once the activity is destroyed, which has already released the lock.
@@ -22,7 +22,7 @@ export function createScreenWakeLock(keepAwake: KeepAwakeClient): ScreenWakeLock
   }
 
   return {
-    acquireLock: () => queue.enqueueTask(activateTag),
-    releaseLock: () => queue.enqueueTask(deactivateTag),
+    acquireLock: () => queue.runTask(activateTag),
+    releaseLock: () => queue.runTask(deactivateTag),
   };
 }

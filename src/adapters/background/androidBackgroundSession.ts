@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
+import { createTaskQueue } from '../../domain/taskQueue';
 import { applyTimeout } from '../../domain/timeout';
 import type { BackgroundSession } from '../../ports/BackgroundSession';
 import type { Ports } from '../../ports/Ports';
 import type { BluetoothPermission } from '../bluetooth/bluetoothPermission';
-import { createSerialQueue } from '../serialQueue';
 import { startBackgroundTask, type BackgroundServiceClient } from './backgroundTask';
 
 /** The library reports no error when Android refuses to move the service to the foreground. */
@@ -21,7 +21,7 @@ interface Dependencies extends Pick<Ports, 'appLifecycle' | 'clock'> {
 export function createAndroidBackgroundSession(dependencies: Dependencies): BackgroundSession {
   const { appLifecycle, backgroundService, clock, permission } = dependencies;
   // Android terminates an app that stops the service before it has entered the foreground.
-  const queue = createSerialQueue();
+  const queue = createTaskQueue();
 
   async function startService(): Promise<void> {
     if (backgroundService.isRunning()) return;
@@ -45,8 +45,8 @@ export function createAndroidBackgroundSession(dependencies: Dependencies): Back
   }
 
   return {
-    startSession: () => queue.enqueueTask(startService),
-    stopSession: () => queue.enqueueTask(() => backgroundService.stop()),
+    startSession: () => queue.runTask(startService),
+    stopSession: () => queue.runTask(() => backgroundService.stop()),
     // The process is not suspended while the service runs.
     extendSession: noop,
     cancelSignalLostFallback: noop,

@@ -1,7 +1,7 @@
 import type * as Notifications from 'expo-notifications';
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { BackgroundSession } from '../../ports/BackgroundSession';
 import type { Ports } from '../../ports/Ports';
-import { createSerialQueue } from '../serialQueue';
 import { startBackgroundTask, type BackgroundServiceClient } from './backgroundTask';
 
 const RENEWAL_INTERVAL_MS = 5000;
@@ -27,7 +27,7 @@ interface Dependencies extends Pick<Ports, 'clock' | 'logger'> {
 export function createIosBackgroundSession(dependencies: Dependencies): BackgroundSession {
   const { backgroundService, clock, logger, notifications } = dependencies;
   // A cancellation must not overtake the scheduling that precedes it.
-  const queue = createSerialQueue();
+  const queue = createTaskQueue();
   let canBeSuspended = false;
   let lastRenewalMs = -Infinity;
 
@@ -53,14 +53,14 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
   function cancelFallback(): Promise<void> {
     lastRenewalMs = -Infinity;
     return queue
-      .enqueueTask(() => notifications.cancelScheduledNotificationAsync(FALLBACK_NOTIFICATION_ID))
+      .runTask(() => notifications.cancelScheduledNotificationAsync(FALLBACK_NOTIFICATION_ID))
       .catch((error) => logger.logError('Failed to cancel the signal-lost notification', error));
   }
 
   return {
     async startSession({ hasLocationUpdates }) {
       canBeSuspended = !hasLocationUpdates;
-      if (canBeSuspended) await queue.enqueueTask(() => startBackgroundTask(backgroundService));
+      if (canBeSuspended) await queue.runTask(() => startBackgroundTask(backgroundService));
       else await cancelFallback();
     },
 
@@ -69,7 +69,7 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
       if (!canBeSuspended || nowMs - lastRenewalMs < RENEWAL_INTERVAL_MS) return;
       lastRenewalMs = nowMs;
       queue
-        .enqueueTask(renewSession)
+        .runTask(renewSession)
         .catch((error) => logger.logError('Failed to extend the background session', error));
     },
 
@@ -78,7 +78,7 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
     async stopSession() {
       canBeSuspended = false;
       void cancelFallback();
-      await queue.enqueueTask(() => backgroundService.stop());
+      await queue.runTask(() => backgroundService.stop());
     },
   };
 }

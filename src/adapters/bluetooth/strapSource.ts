@@ -1,15 +1,15 @@
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { HrSource } from '../../ports/HrSource';
-import { createSerialQueue } from '../serialQueue';
 import { createStrapConnection, type StrapConnectionDependencies } from './strapConnection';
 
 export function createStrapSource(dependencies: StrapConnectionDependencies): HrSource {
   // The library cancels by device id, so a late cancellation would end the next attempt.
-  const queue = createSerialQueue();
+  const queue = createTaskQueue();
 
   return {
     openConnection(request) {
       const { runUntilClosed, close } = createStrapConnection(dependencies, request);
-      void queue.enqueueTask(runUntilClosed);
+      void queue.runTask(runUntilClosed);
       return { close };
     },
   };

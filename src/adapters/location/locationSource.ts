@@ -1,10 +1,10 @@
 import type * as Location from 'expo-location';
 import type * as TaskManager from 'expo-task-manager';
 import type { LocationAccess, PermissionStatus } from '../../domain/access';
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { LocationListener, LocationSource } from '../../ports/LocationSource';
 import type { Ports } from '../../ports/Ports';
 import { toPermissionStatus, toPromptResult } from '../permissionStatus';
-import { createSerialQueue } from '../serialQueue';
 import { toLocationFixes } from './locationFixes';
 
 /** Android schedules a job for each batch, and applies a quota to jobs. */
@@ -36,7 +36,7 @@ interface Dependencies extends Pick<Ports, 'clock'> {
 /** Defines the location task, so the call must happen while the bundle loads. */
 export function createLocationSource(dependencies: Dependencies): LocationSource {
   const { batchIntervalMs, clock, location, taskManager } = dependencies;
-  const queue = createSerialQueue();
+  const queue = createTaskQueue();
   let listener: LocationListener | null = null;
   let previousTimestamps = new Set<number>();
 
@@ -73,7 +73,7 @@ export function createLocationSource(dependencies: Dependencies): LocationSource
 
   function stopUpdates(): Promise<void> {
     listener = null;
-    return queue.enqueueTask(async () => {
+    return queue.runTask(async () => {
       const isRegistered = await location.hasStartedLocationUpdatesAsync(TASK_NAME);
       if (isRegistered) await location.stopLocationUpdatesAsync(TASK_NAME);
     });
@@ -109,7 +109,7 @@ export function createLocationSource(dependencies: Dependencies): LocationSource
 
     startUpdates(newListener) {
       listener = newListener;
-      return queue.enqueueTask(registerTask);
+      return queue.runTask(registerTask);
     },
   };
 }
