@@ -85,6 +85,18 @@ function createAppDriver(page: Page) {
       await page.getByRole(role, { name, exact: true }).last().click();
     },
 
+    async startRide() {
+      await page.getByRole('button', { name: 'Start ride' }).click();
+      await expect(page.getByText('Hold to end')).toBeVisible();
+    },
+
+    async endRide() {
+      await page.getByRole('button', { name: 'Hold to end' }).hover();
+      await page.mouse.down();
+      await expect(page.getByText('Save ride')).toBeVisible();
+      await page.mouse.up();
+    },
+
     async fillField(label: string, text: string) {
       await page.getByRole('textbox', { name: label, exact: true }).fill(text);
     },
@@ -115,8 +127,9 @@ export const test = baseTest.extend<{ app: AppDriver; pageErrors: string[] }>({
     });
     page.on('request', (request) => {
       const { protocol, origin } = new URL(request.url());
-      if (protocol !== 'data:' && origin !== baseURL)
-        {pageErrors.push(`Request to another origin: ${request.url()}`);}
+      if (protocol !== 'data:' && origin !== baseURL) {
+        pageErrors.push(`Request to another origin: ${request.url()}`);
+      }
     });
     await provideFixture(pageErrors);
     expect(pageErrors).toEqual([]);

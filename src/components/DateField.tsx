@@ -7,7 +7,7 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import type { DatePickerProps } from '../domain/datePicker';
 import { useColors } from '../theme/colors';
 import { CONTROL_RADIUS } from '../theme/layout';
@@ -63,7 +63,8 @@ export function DateField({
           accentColor: colors.accent,
           onDismiss: () => setIsOpen(false),
           onSelect(date) {
-            setIsOpen(false);
+            // iOS's inline calendar also selects a date while its month wheel turns, so it stays open.
+            if (Platform.OS !== 'ios') setIsOpen(false);
             onSelect(date);
           },
         })}

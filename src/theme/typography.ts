@@ -18,6 +18,12 @@ function defineNumberStyle(fontSize: number): TextStyle & { fontSize: number } {
 }
 
 export const TEXT_STYLES = {
+  display: {
+    fontFamily: FONT_FAMILIES.extraBold,
+    fontSize: 44,
+    lineHeight: 53,
+    letterSpacing: -0.5,
+  },
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 20, lineHeight: 26 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 17, lineHeight: 24 },
@@ -28,6 +34,7 @@ export const TEXT_STYLES = {
   chartLabel: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 18 },
   numberSmall: defineNumberStyle(21),
   numberMedium: defineNumberStyle(30),
+  numberRide: defineNumberStyle(40),
   numberLarge: defineNumberStyle(52),
   numberHero: defineNumberStyle(76),
 } satisfies Record<string, TextStyle>;

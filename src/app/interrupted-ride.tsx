@@ -1,0 +1,1 @@
+export { InterruptedRideScreen as default } from '../screens/summary/InterruptedRideScreen';

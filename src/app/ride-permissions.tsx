@@ -1,0 +1,1 @@
+export { RidePermissionsScreen as default } from '../screens/ridePermissions/RidePermissionsScreen';

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Target from 'lucide-react-native/icons/target';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import type { RideSnapshot } from '../../domain/activeRide';
+import { isBatteryLow } from '../../domain/sensor';
+import { useProfile } from '../../hooks/useProfile';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import { useServices } from '../../hooks/useServices';
+import { RIDE_TOUCH_SIZE } from '../../theme/layout';
+import { RideText, useRideTheme } from './RideTheme';
+
+export function RideChips({
+  snapshot: { isMuted, secToGoal },
+}: {
+  snapshot: RideSnapshot;
+}): ReactNode {
+  const { rideRecorder } = useServices();
+  const { audioOn } = useProfile();
+  return (
+    <View style={styles.row}>
+      <SensorChip />
+      {secToGoal > 0 ? (
+        <Chip icon={Target} label={`${Math.ceil(secToGoal / 60)} min to goal`} />
+      ) : (
+        <Chip icon={Trophy} label="Goal reached" isInverted />
+      )}
+      {audioOn && (
+        <Touchable
+          role="switch"
+          aria-label="Mute"
+          aria-checked={isMuted}
+          onPress={() => rideRecorder.setMuted(!isMuted)}
+          style={styles.button}
+        >
+          {isMuted ? <Chip icon={VolumeX} label="Muted" isInverted /> : <Chip icon={Volume2} />}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function SensorChip(): ReactNode {
+  const { isCompact } = useRideTheme();
+  const { store } = useServices().sensorConnection;
+  // Selects single values, so that a reading does not render the chip.
+  const connectedName = useScreenStore(store, ({ sensor, status }) =>
+    status === 'connected' ? sensor?.name : undefined,
+  );
+  const hasLowBattery = useScreenStore(store, ({ batteryPercent }) => isBatteryLow(batteryPercent));
+  const label = connectedName ?? 'Searching';
+  const connectedIcon = hasLowBattery ? BatteryLow : HeartPulse;
+  return (
+    <Touchable
+      aria-label={`Sensor, ${label}`}
+      accessibilityHint="Opens Sensors"
+      onPress={() => router.navigate('/sensors')}
+      style={[styles.button, styles.sensorButton]}
+    >
+      <Chip
+        icon={connectedName === undefined ? BluetoothSearching : connectedIcon}
+        label={isCompact ? undefined : label}
+      />
+    </Touchable>
+  );
+}
+
+interface ChipProps {
+  icon: LucideIcon;
+  label?: string;
+  isInverted?: boolean;
+}
+
+function Chip({ icon: Icon, label, isInverted = false }: ChipProps): ReactNode {
+  const { colors } = useRideTheme();
+  return (
+    <View style={[styles.chip, { backgroundColor: isInverted ? colors.text : colors.surface }]}>
+      <View>
+        <Icon color={isInverted ? colors.background : colors.text} size={20} />
+      </View>
+      {label !== undefined && (
+        <RideText variant="secondaryBold" numberOfLines={1} isInverted={isInverted}>
+          {label}
+        </RideText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets are taller than the chips, and overlap the empty space under the row.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    marginBottom: -16,
+    zIndex: 1,
+  },
+  button: { minWidth: RIDE_TOUCH_SIZE, minHeight: RIDE_TOUCH_SIZE, justifyContent: 'center' },
+  sensorButton: { flex: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    minHeight: 42,
+    borderRadius: 21,
+    paddingHorizontal: 10,
+  },
+});
