@@ -22,7 +22,7 @@ import { createFakeFileSharing, createFakePdfRenderer, type FakeFileSharing } fr
 import { createFakeHrSource, type FakeHrSource } from './hrSource';
 import { createFakeLocationSource, type FakeLocationSource } from './locationSource';
 import { createFakeStrapScanner, type FakeStrapScanner } from './strapScanner';
-import { createFakeWatchConnection, type FakeWatchConnection } from './watchConnection';
+import { createFakeWatch, type FakeWatch } from './watchConnection';
 
 /** `backupStorage` is created with the database that it copies. */
 export interface FakePorts extends Omit<Ports, 'backupStorage'> {
@@ -40,7 +40,7 @@ export interface FakePorts extends Omit<Ports, 'backupStorage'> {
   strapScanner: FakeStrapScanner;
   strapSource: FakeHrSource;
   systemSettings: FakeSystemSettings;
-  watch: { source: FakeHrSource; connection: FakeWatchConnection } | null;
+  watch: FakeWatch | null;
 }
 
 export interface FakePortOptions extends FakeClockOptions {
@@ -73,9 +73,7 @@ export function createFakePorts({
     strapScanner: createFakeStrapScanner(clock),
     strapSource: createFakeHrSource(clock),
     systemSettings: createFakeSystemSettings(),
-    watch: isIos
-      ? { source: createFakeHrSource(clock), connection: createFakeWatchConnection() }
-      : null,
+    watch: isIos ? createFakeWatch(clock) : null,
     // Last, so that the reading of each tick precedes its fix.
     locationSource: createFakeLocationSource(clock),
   };

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/layout';
@@ -13,12 +13,14 @@ interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   navigationAction?: ReactNode;
   /** Stays under the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 export function Screen({
   kind = 'stack',
   navigationAction,
   footer,
+  scrollViewRef,
   children,
   title,
   ...header
@@ -31,6 +33,7 @@ export function Screen({
     <ScreenFrame>
       {kind === 'stack' && <NavigationBar action={navigationAction} />}
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -7,11 +7,16 @@ import { createDateFormatter, type DateFormatter } from '../domain/dateFormatter
 import type { Ports } from '../ports/Ports';
 import { createCalendar, type Calendar } from './calendar';
 import { createCuePlayer, type CuePlayer } from './cuePlayer';
+import { createHealthSync, type HealthSync } from './healthSync';
+import { createReportExport, type ReportExport } from './reportExport';
 import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
 import { createRideHistory, type RideHistory } from './rideHistory';
 import { createRidePermissions, type RidePermissions } from './ridePermissions';
 import { createRiderProfile, type RiderProfile } from './riderProfile';
 import { createSensorConnection, type SensorConnection } from './sensorConnection';
+import { createStrapDiscovery, type StrapDiscovery } from './strapDiscovery';
+import { createWatchSetup, type WatchSetup } from './watchSetup';
+import { createWatchWorkout } from './watchWorkout';
 
 export interface Dependencies extends Ports {
   database: Database;
@@ -21,16 +26,21 @@ export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
   calendar: Calendar;
   dateFormatter: DateFormatter;
   cuePlayer: CuePlayer;
+  healthSync: HealthSync;
+  reportExport: ReportExport;
   rideHistory: RideHistory;
   ridePermissions: RidePermissions;
   rideRecorder: RideRecorder;
   riderProfile: RiderProfile;
   sensorConnection: SensorConnection;
+  strapDiscovery: StrapDiscovery;
+  /** Null on a platform without Apple Watch support. */
+  watchSetup: WatchSetup | null;
 }
 
 /** `dependencies.database` must have passed `prepareDatabase`. */
 export function createServices(dependencies: Dependencies): Services {
-  const { database, logger, systemSettings } = dependencies;
+  const { database, logger, systemSettings, watch } = dependencies;
   const calendar = createCalendar(dependencies);
   const dateFormatter = createDateFormatter(systemSettings.getLocale());
 
@@ -51,17 +61,22 @@ export function createServices(dependencies: Dependencies): Services {
   const core = { ...base, rideHistory, riderProfile, sensorConnection };
   const cuePlayer = createCuePlayer(core);
   const rideRecorder = createRideRecorder({ ...core, cuePlayer });
+  const watchWorkout = watch && createWatchWorkout({ ...core, rideRecorder, watch });
 
   return {
     calendar,
     cuePlayer,
     dateFormatter,
+    healthSync: createHealthSync({ ...core, rideRecorder }),
     logger,
+    reportExport: createReportExport(base),
     rideHistory,
     ridePermissions: createRidePermissions(core),
     rideRecorder,
     riderProfile,
     sensorConnection,
+    strapDiscovery: createStrapDiscovery(core),
     systemSettings,
+    watchSetup: watch && watchWorkout && createWatchSetup({ ...core, watch, watchWorkout }),
   };
 }

@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStartRide } from '../../hooks/useStartRide';
 import { useToday } from '../../hooks/useToday';
 import { GoalCard } from './GoalCard';
+import { ProgramCard } from './ProgramCard';
 import { SensorChip } from './SensorChip';
 import { SensorNotice } from './SensorNotice';
 
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
     >
       <SensorNotice />
       <GoalCard />
+      <ProgramCard />
     </Screen>
   );
 }

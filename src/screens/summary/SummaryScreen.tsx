@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { GoalResultCard } from './GoalResultCard';
 import { RideStatsCard } from './RideStatsCard';
 import { SaveOrDiscardActions } from './SaveOrDiscardActions';
+import { TalkTestCard } from './TalkTestCard';
 import { useGoalProgress, useRideTimeSpan } from './useRideSummary';
 
 export function SummaryScreen(): ReactNode {
@@ -47,6 +48,7 @@ function Summary({ ride, canContinue }: { ride: Ride; canContinue: boolean }): R
       }
     >
       <GoalResultCard ride={ride} goalProgress={goalProgress} />
+      <TalkTestCard ride={ride} />
       <RideStatsCard ride={ride} />
       {ride.avgHr === null ? (
         <Notice
