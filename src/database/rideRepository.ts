@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Ride, RideSamples } from '../domain/ride';
 import type { Database } from './database';
 import { createRideQueries, type RideQueries } from './rideQueries';
@@ -13,18 +13,32 @@ export interface RideRepository extends RideQueries {
   deleteRide(rideId: string): void;
 }
 
-/** Keeps a statement under SQLite's limit of 32,766 bound parameters. */
-const MAX_ROWS_PER_INSERT = 1000;
+/**
+ * Binds all `rows` as one JSON parameter of one statement. `values(rows)` builds a parameter per
+ * value in JavaScript, which takes almost three times as long for a whole ride.
+ */
+function insertRows<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): void {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  const storedRows = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+  );
+  const fields = sql.raw(columns.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
+  database
+    .insert(table)
+    .select(sql`SELECT ${fields} FROM json_each(${JSON.stringify(storedRows)})`)
+    .run();
+}
 
 function insertSamples(database: Database, rideKey: number, samples: RideSamples): void {
-  for (const batch of chunk(samples.hrSamples, MAX_ROWS_PER_INSERT)) {
-    const rows = batch.map((sample) => ({ rideKey, ...sample }));
-    database.insert(hrSamples).values(rows).run();
-  }
-  for (const batch of chunk(samples.locationSamples, MAX_ROWS_PER_INSERT)) {
-    const rows = batch.map((sample) => ({ rideKey, ...sample }));
-    database.insert(locationSamples).values(rows).run();
-  }
+  const hrRows = samples.hrSamples.map((sample) => ({ rideKey, ...sample }));
+  const locationRows = samples.locationSamples.map((sample) => ({ rideKey, ...sample }));
+  insertRows(database, hrSamples, hrRows);
+  insertRows(database, locationSamples, locationRows);
 }
 
 export function createRideRepository(database: Database): RideRepository {
