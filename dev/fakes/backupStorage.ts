@@ -15,7 +15,6 @@ interface FakePickedFile {
 export interface FakeBackupStorage extends BackupStorage {
   /** The document picker's next result. Null cancels. */
   fileToPick: FakePickedFile | null;
-  deleteCachedFile(uri: string): Promise<void>;
 }
 
 interface Options {
@@ -50,6 +49,9 @@ export function createFakeBackupStorage({
     async openDatabaseCopy({ uri }) {
       const content = fileSharing.cachedFiles.get(uri)?.content;
       if (typeof content !== 'object') throw new Error(`No binary file exists at uri ${uri}`);
+      // As on iOS, the picked file moves, so that the next pick can reuse its path.
+      fileSharing.cachedFiles.delete(uri);
+      const copyUri = fileSharing.addCachedFile({ name: 'restore.db', content });
       const { client, database } = openSqlJsDatabase(sqlJs, content);
       return {
         database,
@@ -57,7 +59,7 @@ export function createFakeBackupStorage({
         sizeBytes: content.length,
         async close() {
           client.close();
-          fileSharing.cachedFiles.delete(uri);
+          fileSharing.cachedFiles.delete(copyUri);
         },
       };
     },
