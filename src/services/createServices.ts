@@ -10,6 +10,9 @@ import { createCuePlayer, type CuePlayer } from './cuePlayer';
 import { createHealthSync, type HealthSync } from './healthSync';
 import { createReportExport, type ReportExport } from './reportExport';
 import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
+import { createDataEraser, type DataEraser } from './dataEraser';
+import { createBackupExport, type BackupExport } from './backup/backupExport';
+import { createBackupRestore, type BackupRestore } from './backup/backupRestore';
 import { createRideHistory, type RideHistory } from './rideHistory';
 import { createRidePermissions, type RidePermissions } from './ridePermissions';
 import { createRiderProfile, type RiderProfile } from './riderProfile';
@@ -28,6 +31,9 @@ export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
   cuePlayer: CuePlayer;
   healthSync: HealthSync;
   reportExport: ReportExport;
+  dataEraser: DataEraser;
+  backupExport: BackupExport;
+  backupRestore: BackupRestore;
   rideHistory: RideHistory;
   ridePermissions: RidePermissions;
   rideRecorder: RideRecorder;
@@ -70,6 +76,9 @@ export function createServices(dependencies: Dependencies): Services {
     healthSync: createHealthSync({ ...core, rideRecorder }),
     logger,
     reportExport: createReportExport(base),
+    dataEraser: createDataEraser(core),
+    backupExport: createBackupExport(core),
+    backupRestore: createBackupRestore(core),
     rideHistory,
     ridePermissions: createRidePermissions(core),
     rideRecorder,
