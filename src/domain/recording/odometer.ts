@@ -34,6 +34,11 @@ function measureSegment(
   return { distanceM, speedMps: distanceM / (to.t - from.t) };
 }
 
+/** `from` is the earlier fix. */
+export function isJump(from: LocationSample, to: LocationSample): boolean {
+  return measureSegment(from, to).speedMps > MAX_SPEED_MPS;
+}
+
 /** Makes `fix` the reference without adding the distance to it. */
 export function startOdometer(fix: LocationSample, distanceM = 0): Odometer {
   return {
