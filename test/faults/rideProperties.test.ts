@@ -91,10 +91,12 @@ test('plays no zone or signal cue while paused', () =>
 test("ends each 5 s of riding above the band's margin with a high cue as the last cue", () =>
   checkProperty(async (ride, steps) => {
     const lastKinds = [];
+    const readings = [];
+    ride.services.sensorConnection.subscribeToReadings((reading) => readings.push(reading));
 
-    await recordRide(ride, steps, ({ bpm, durationSec }) => {
+    await recordRide(ride, steps, ({ bpm }) => {
       const isRiding = ride.recorder.store.getState().snapshot?.isPaused === false;
-      const isHighEpisode = bpm > 119 && bpm <= 250 && durationSec > 5;
+      const isHighEpisode = readings.splice(0).length > 5 && bpm > 119;
       if (isRiding && isHighEpisode) lastKinds.push(ride.listCues().at(-1)?.[1] ?? 'none');
     });
 

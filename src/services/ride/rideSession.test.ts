@@ -1,5 +1,6 @@
 import { buildFix } from '../../../test/rideBuilders';
-import { startTestRide } from '../../../test/testRide';
+import { createConfiguredDevice } from '../../../test/testDevice';
+import { launchServices, startTestRide } from '../../../test/testRide';
 import { calculateZoneBands } from '../../domain/zones';
 
 describe('snapshot', () => {
@@ -162,5 +163,51 @@ describe('fixes', () => {
     ride.emitFixes(10);
 
     expect(ride.getSnapshot().status).toBe('noSignal');
+  });
+});
+
+describe('readings at 4 Hz with jitter, and no ticks', () => {
+  async function startRideWithFastStrap() {
+    const device = await createConfiguredDevice();
+    const connectionSpy = jest.spyOn(device.strapSource, 'openConnection');
+    const ride = launchServices(device);
+    ride.recorder.startRide();
+    await device.advanceTime(0);
+    const [request] = connectionSpy.mock.lastCall;
+    request.onConnected();
+    async function sendReadings(durationSec) {
+      for (let index = 0; index < durationSec * 4; index++) {
+        device.clock.skipTime(index % 2 === 0 ? 200 : 300);
+        request.onReading({ bpm: 130, monotonicMs: device.clock.getMonotonicMs() });
+        await device.advanceTime(0);
+      }
+    }
+    return { ...ride, sendReadings };
+  }
+
+  test("plays 'high' 5 s after the first reading", async () => {
+    const ride = await startRideWithFastStrap();
+
+    await ride.sendReadings(10);
+
+    expect(ride.listCues()).toEqual([[5.2, 'high']]);
+  });
+
+  test('counts each second once', async () => {
+    const ride = await startRideWithFastStrap();
+
+    await ride.sendReadings(10);
+
+    expect(ride.device.rideRepository.findUnsavedRide().secInZone.z3).toBe(10);
+  });
+
+  test('publishes a snapshot every 1.5 s', async () => {
+    const ride = await startRideWithFastStrap();
+    const listener = jest.fn();
+    ride.recorder.store.subscribe(listener);
+
+    await ride.sendReadings(3);
+
+    expect(listener).toHaveBeenCalledTimes(2);
   });
 });
