@@ -16,7 +16,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
       icon={PencilOff}
       tone="danger"
       title="Discard your changes?"
-      message="You haven’t saved what you changed here."
+      message="They haven’t been saved yet."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={() => {

@@ -1,0 +1,1 @@
+export { EditZonesScreen as default } from '../../screens/editProfile/EditZonesScreen';

@@ -1,0 +1,1 @@
+export { GoalStepScreen as default } from '../../../screens/setup/GoalStepScreen';

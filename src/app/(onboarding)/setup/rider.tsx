@@ -1,0 +1,1 @@
+export { RiderStepScreen as default } from '../../../screens/setup/RiderStepScreen';

@@ -1,0 +1,1 @@
+export { ZonesStepScreen as default } from '../../../screens/setup/ZonesStepScreen';

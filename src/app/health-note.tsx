@@ -1,0 +1,1 @@
+export { HealthNoteScreen as default } from '../screens/healthNote/HealthNoteScreen';

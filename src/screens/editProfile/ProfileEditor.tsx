@@ -1,0 +1,47 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { navigateBack } from '../../components/NavigationBar';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import type { Profile } from '../../domain/profile';
+import { useServices } from '../../hooks/useServices';
+import { FormScreen } from '../profileForms/FormScreen';
+import { useSchemaForm } from '../profileForms/useSchemaForm';
+
+interface ProfileEditorProps<Input> extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  schema: z.ZodType<Partial<Profile>, Input>;
+  initialInput: Input;
+}
+
+/** A form that saves its output to the profile and closes. */
+export function ProfileEditor<Input extends FieldValues>({
+  schema,
+  initialInput,
+  children,
+  ...header
+}: ProfileEditorProps<Input>): ReactNode {
+  const { riderProfile } = useServices();
+  const form = useSchemaForm(schema, initialInput);
+  const [isSaved, setIsSaved] = useState(false);
+
+  // The guard must render as inactive before the screen can close.
+  useEffect(() => {
+    if (isSaved) navigateBack();
+  }, [isSaved]);
+
+  function saveChanges(changes: Partial<Profile>): void {
+    riderProfile.updateProfile(changes);
+    setIsSaved(true);
+  }
+
+  return (
+    <>
+      <FormScreen {...header} form={form} submitLabel="Save" onSubmit={saveChanges}>
+        {children}
+      </FormScreen>
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+    </>
+  );
+}

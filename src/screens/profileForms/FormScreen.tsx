@@ -1,0 +1,81 @@
+import noop from 'lodash/noop';
+import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useReducedMotion } from '../../components/useReducedMotion';
+import { useAction } from '../../hooks/useAction';
+import { CARD_GAP } from '../../theme/layout';
+import type { SchemaForm } from './useSchemaForm';
+
+/** Scrolls a field to the top of the screen, where the keyboard cannot cover its error. */
+export const ScrollToFieldContext = createContext<(fieldView: View) => void>(noop);
+
+interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
+  form: SchemaForm<Input, Output>;
+  title: string;
+  subtitle?: string;
+  navigationAction?: ReactNode;
+  submitLabel: string;
+  /** Receives valid values only. When it throws, the screen says so and keeps the input. */
+  onSubmit: (output: Output) => void;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  title,
+  subtitle,
+  navigationAction,
+  submitLabel,
+  onSubmit,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const { runAction: submitForm, hasFailed } = useAction(
+    form.handleSubmit((output) => {
+      Keyboard.dismiss();
+      onSubmit(output);
+    }),
+  );
+
+  function scrollToField(fieldView: View): void {
+    if (!contentRef.current) return;
+    fieldView.measureLayout(contentRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    });
+  }
+
+  return (
+    <Screen
+      scrollViewRef={scrollViewRef}
+      navigationAction={navigationAction}
+      footer={
+        <>
+          {hasFailed && (
+            <Notice
+              tone="danger"
+              message="We couldn’t save that. Free up some space on your phone and try again."
+            />
+          )}
+          <Button label={submitLabel} onPress={submitForm} />
+        </>
+      }
+    >
+      <View ref={contentRef} style={styles.content}>
+        <ScreenHeader title={title} subtitle={subtitle} />
+        <FormProvider {...form}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </FormProvider>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: CARD_GAP },
+});

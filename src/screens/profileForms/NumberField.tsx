@@ -1,0 +1,56 @@
+import { use, useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useController, type FieldPath } from 'react-hook-form';
+import { Keyboard, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+import { TextField, type TextFieldProps } from '../../components/TextField';
+import type { GoalInput } from '../../domain/profileForms/goalForm';
+import type { RiderInput } from '../../domain/profileForms/riderForm';
+import type { ZonesInput } from '../../domain/profileForms/zonesForm';
+import { ScrollToFieldContext } from './FormScreen';
+
+interface NumberFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'unit' | 'autoFocus' | 'autoComplete'
+> {
+  name: FieldPath<RiderInput & ZonesInput & GoalInput>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A numeric input of the enclosing `FormScreen`. */
+export function NumberField({ name, style, ...textFieldProps }: NumberFieldProps): ReactNode {
+  const { field, fieldState, formState } = useController<Record<string, string>>({ name });
+  const { ref: registerInput, value, onChange, onBlur } = field;
+  const scrollToField = use(ScrollToFieldContext);
+  const viewRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(registerInput, () => inputRef.current);
+
+  // A failed submit focuses the first invalid field, so only that one scrolls.
+  const scrollIfFocused = useEffectEvent(() => {
+    if (viewRef.current && inputRef.current?.isFocused()) scrollToField(viewRef.current);
+  });
+
+  useEffect(() => {
+    if (!fieldState.invalid) return undefined;
+    scrollIfFocused();
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      // The scroll view shrinks for the keyboard in the render that follows this event.
+      requestAnimationFrame(() => scrollIfFocused());
+    });
+    return () => subscription.remove();
+  }, [fieldState.invalid, formState.submitCount]);
+
+  return (
+    <View ref={viewRef} style={style}>
+      <TextField
+        ref={inputRef}
+        inputMode="numeric"
+        returnKeyType="done"
+        value={value}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...textFieldProps}
+      />
+    </View>
+  );
+}
