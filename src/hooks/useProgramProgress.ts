@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
+import type { LocalDate } from '../domain/localDate';
 import { canPromptForEffort } from '../domain/profile';
 import { calculateProgramProgress, type ProgramProgress } from '../domain/program/progress';
 import { getEnrollment, getProgramRange } from '../domain/program/schedule';
 import { useProfile } from './useProfile';
-import { useRideQuery } from './useRides';
+import { useRideQuery, useRides } from './useRides';
 import { useToday } from './useToday';
 
 /** Null when the rider follows no program. */
@@ -25,4 +26,15 @@ export function useProgramProgress(): ProgramProgress | null {
       [profile, today],
     ),
   );
+}
+
+/** Returns the progress that the rider would have after starting on `programStart`. */
+export function useProgramPreview(programStart: LocalDate): ProgramProgress {
+  const enrollment = { programStart, repeatedWeeks: [] };
+  return calculateProgramProgress({
+    enrollment,
+    rides: useRides(getProgramRange(enrollment)),
+    today: useToday(),
+    canPromptForEffort: canPromptForEffort(useProfile()),
+  });
 }

@@ -1,7 +1,10 @@
+import meanBy from 'lodash/meanBy';
 import { formatCount } from '../format';
 import { countDaysBetween, type LocalDate } from '../localDate';
 import { PROGRAM_WEEK_COUNT, type WeekPlan } from './plan';
 import { isBehindPlan, type ProgramProgress, type ProgramWeek } from './progress';
+
+const ROUTINE_WEEK_COUNT = 3;
 
 export function getProgramTitle(progress: ProgramProgress | null): string {
   switch (progress?.phase) {
@@ -35,4 +38,11 @@ export function describeCurrentWeek(week: ProgramWeek, today: LocalDate): string
 
   const remainingDays = formatCount(countDaysBetween(today, week.endDate) + 1, 'day');
   return `${formatCount(remainingRideCount, 'ride')} to go, with ${remainingDays} left.`;
+}
+
+/** Suggests what the rider really did in the latest weeks with rides. `weeks` must have a ride. */
+export function describeRoutine({ weeks }: ProgramProgress): string {
+  const latestWeeks = weeks.filter((week) => week.rides.length > 0).slice(-ROUTINE_WEEK_COUNT);
+  const rideCount = Math.round(meanBy(latestWeeks, (week) => week.rides.length));
+  return `You finished at about ${formatCount(rideCount, 'ride')} a week. Your daily goal carries on as before.`;
 }

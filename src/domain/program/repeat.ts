@@ -2,6 +2,7 @@ import { addLocalDays, DAYS_PER_WEEK, type DateRange, type LocalDate } from '../
 import { PROGRAM_WEEK_COUNT, type WeekPlan } from './plan';
 import {
   calculateProgramProgress,
+  findResumeWeekNumber,
   isBehindPlan,
   type ProgramProgress,
   type ProgramWeek,
@@ -11,6 +12,8 @@ import { getProgramRange, listWeeksBetween, type Enrollment } from './schedule';
 /** The result of repeating one week. Its plan applies from today. */
 export interface RepeatOption {
   plan: WeekPlan;
+  /** The week in which the rider's break began. */
+  isResumeWeek: boolean;
   /** The value to store in the profile. */
   repeatedWeeks: DateRange[];
   weekEndDate: LocalDate;
@@ -31,7 +34,7 @@ function canMeetCurrentPlan(progress: ProgramProgress, enrollment: Enrollment): 
  * Every week from `week` on becomes a repeated week. The current week is the exception when it can
  * serve as the new attempt, which needs enough remaining days for the rides.
  */
-function calculateRepeatedWeeks(progress: ProgramProgress, week: ProgramWeek): DateRange[] {
+export function calculateRepeatedWeeks(progress: ProgramProgress, week: ProgramWeek): DateRange[] {
   const { enrollment, today } = progress;
   const throughCurrentWeek = [
     ...enrollment.repeatedWeeks.filter(({ startDate }) => startDate < week.startDate),
@@ -44,16 +47,23 @@ function calculateRepeatedWeeks(progress: ProgramProgress, week: ProgramWeek): D
   return isCurrentWeekUsable ? beforeCurrentWeek : throughCurrentWeek;
 }
 
-/** Returns one option for each week that has started, latest first. */
+/** Returns the weeks that have started and are not yet repeated, latest first. */
+export function listRepeatableWeeks({ weeks, today }: ProgramProgress): ProgramWeek[] {
+  return weeks.filter((week) => !week.isRepeated && week.startDate <= today).reverse();
+}
+
 export function listRepeatOptions(progress: ProgramProgress): RepeatOption[] {
-  return progress.weeks
-    .filter((week) => !week.isRepeated && week.startDate <= progress.today)
-    .reverse()
-    .map((week) => {
-      const repeatedWeeks = calculateRepeatedWeeks(progress, week);
-      const programEndDate = getProgramRange({ ...progress.enrollment, repeatedWeeks }).endDate;
-      const laterWeekCount = PROGRAM_WEEK_COUNT - week.plan.weekNumber;
-      const weekEndDate = addLocalDays(programEndDate, -laterWeekCount * DAYS_PER_WEEK);
-      return { plan: week.plan, repeatedWeeks, weekEndDate, programEndDate };
-    });
+  const resumeWeekNumber = findResumeWeekNumber(progress);
+  return listRepeatableWeeks(progress).map((week) => {
+    const repeatedWeeks = calculateRepeatedWeeks(progress, week);
+    const programEndDate = getProgramRange({ ...progress.enrollment, repeatedWeeks }).endDate;
+    const laterWeekCount = PROGRAM_WEEK_COUNT - week.plan.weekNumber;
+    return {
+      plan: week.plan,
+      isResumeWeek: week.plan.weekNumber === resumeWeekNumber,
+      repeatedWeeks,
+      weekEndDate: addLocalDays(programEndDate, -laterWeekCount * DAYS_PER_WEEK),
+      programEndDate,
+    };
+  });
 }

@@ -6,7 +6,9 @@ import {
   type LocalDate,
 } from '../localDate';
 import type { Profile } from '../profile';
-import { WEEK_PLANS, type WeekPlan } from './plan';
+import { PROGRAM_WEEK_COUNT, WEEK_PLANS, type WeekPlan } from './plan';
+
+const MAX_DAYS_UNTIL_START = 365;
 
 export interface Enrollment {
   programStart: LocalDate;
@@ -25,6 +27,14 @@ type ProgramSettings = Pick<Profile, 'programStart' | 'repeatedWeeks'>;
 /** Returns the profile changes that start or restart the program, or leave it for null. */
 export function resetProgram(programStart: LocalDate | null): ProgramSettings {
   return { programStart, repeatedWeeks: [] };
+}
+
+/** The dates that a rider can choose. An earlier start would be complete at once. */
+export function getStartDateRange(today: LocalDate): DateRange {
+  return {
+    startDate: addLocalDays(today, 1 - PROGRAM_WEEK_COUNT * DAYS_PER_WEEK),
+    endDate: addLocalDays(today, MAX_DAYS_UNTIL_START),
+  };
 }
 
 export function getEnrollment({ programStart, repeatedWeeks }: ProgramSettings): Enrollment | null {

@@ -1,0 +1,1 @@
+export { RepeatWeekScreen as default } from '../../screens/program/RepeatWeekScreen';

@@ -1,0 +1,1 @@
+export { StartDateScreen as default } from '../../screens/program/StartDateScreen';

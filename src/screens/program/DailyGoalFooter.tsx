@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Text } from '../../components/Text';
+import { useProfile } from '../../hooks/useProfile';
+import { SaveProgramButton } from './SaveProgramButton';
+
+/** The daily goal is the rider's own: only this button changes it to the plan's minutes. */
+export function DailyGoalFooter({ suggestedMin }: { suggestedMin: number }): ReactNode {
+  const { dailyGoalMin } = useProfile();
+  const confirmation = `Your daily goal matches the plan: ${suggestedMin} min`;
+  if (dailyGoalMin === suggestedMin) {
+    return (
+      <Text variant="secondaryBold" color="accent" align="center">
+        {confirmation}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Text variant="secondary" color="textSecondary" align="center">
+        Your daily goal is {dailyGoalMin} min
+      </Text>
+      <SaveProgramButton
+        label={`Set goal to ${suggestedMin} min`}
+        changes={{ dailyGoalMin: suggestedMin }}
+        onSaved={() => AccessibilityInfo.announceForAccessibility(confirmation)}
+      />
+    </>
+  );
+}

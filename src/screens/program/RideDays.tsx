@@ -1,0 +1,75 @@
+import Bike from 'lucide-react-native/icons/bike';
+import Coffee from 'lucide-react-native/icons/coffee';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { listDatesInRange, type LocalDate } from '../../domain/localDate';
+import type { ProgramWeek } from '../../domain/program/progress';
+import { useServices } from '../../hooks/useServices';
+import { useColors } from '../../theme/colors';
+
+/** A past day without a ride is drawn as rest, which is part of the plan. */
+const DAY_APPEARANCES = {
+  ride: { label: 'ride day', Icon: Bike, background: 'accent', content: 'onAccent' },
+  rest: { label: 'rest day', Icon: Coffee, background: 'accentSurface', content: 'accent' },
+  open: { label: 'still open', Icon: null, background: 'border', content: 'text' },
+} as const;
+
+function getDayKind(date: LocalDate, { week, today }: RideDaysProps): keyof typeof DAY_APPEARANCES {
+  if (week.rides.some((ride) => ride.localDate === date)) return 'ride';
+  return date < today ? 'rest' : 'open';
+}
+
+interface RideDaysProps {
+  week: ProgramWeek;
+  today: LocalDate;
+}
+
+export function RideDays({ week, today }: RideDaysProps): ReactNode {
+  const colors = useColors();
+  const { dateFormatter } = useServices();
+  return (
+    <View style={[styles.week, { borderColor: colors.border }]}>
+      {listDatesInRange(week).map((date) => {
+        const { label, Icon, background, content } =
+          DAY_APPEARANCES[getDayKind(date, { week, today })];
+        return (
+          <View
+            key={date}
+            accessible
+            role="group"
+            aria-label={`${dateFormatter.formatWeekdayDate(date)}, ${label}`}
+            style={styles.day}
+          >
+            <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+              {Icon && <Icon color={colors[content]} size={18} />}
+            </View>
+            <Text
+              variant={date === today ? 'secondaryBold' : 'secondary'}
+              color={date === today ? 'accent' : 'textSecondary'}
+            >
+              {dateFormatter.formatWeekdayInitial(date)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    paddingTop: 14,
+  },
+  day: { alignItems: 'center', gap: 2 },
+  circle: {
+    width: 32,
+    height: 32,
+    borderRadius: 16,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
