@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { DataGroup } from './DataGroup';
+import { EraseGroup } from './EraseGroup';
 import { RidingGroup } from './RidingGroup';
 import { TrainingGroup } from './TrainingGroup';
 import { UpdateFailedNotice } from './UpdateFailedNotice';
@@ -16,6 +18,7 @@ export function SettingsScreen(): ReactNode {
     <Screen kind="tab" title="Settings" footer={hasFailed && <UpdateFailedNotice />}>
       <TrainingGroup profile={profile} />
       <RidingGroup profile={profile} onChange={updateProfile} />
+      <DataGroup profile={profile} onChange={updateProfile} />
       <ListGroup title="Help">
         <ListRow
           icon={LockKeyhole}
@@ -28,6 +31,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/health-note')}
         />
       </ListGroup>
+      <EraseGroup />
     </Screen>
   );
 }

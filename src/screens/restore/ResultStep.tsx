@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { navigateBack } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { StateMessage } from '../../components/StateMessage';
+import type { RestoreResult } from '../../domain/backup/restore';
+import { getResultText } from './resultText';
+import { useHasProfile } from './useHasProfile';
+
+interface ResultStepProps {
+  result: RestoreResult;
+  onPick: () => void;
+}
+
+export function ResultStep({ result, onPick }: ResultStepProps): ReactNode {
+  const hasProfile = useHasProfile();
+  const isWhole = result.outcome === 'completed' && result.damagedRideCount === 0;
+  return (
+    <Screen
+      title="Restore"
+      footer={
+        <Button label="Done" onPress={hasProfile ? () => router.dismissTo('/') : navigateBack} />
+      }
+    >
+      <StateMessage
+        icon={isWhole ? CircleCheck : TriangleAlert}
+        tone={isWhole ? 'accent' : 'warning'}
+        {...getResultText(result)}
+      >
+        {!isWhole && <Button label="Choose a file" variant="text" onPress={onPick} />}
+      </StateMessage>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import Heart from 'lucide-react-native/icons/heart';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { HealthSyncError } from '../../domain/healthSync';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { CARD_GAP } from '../../theme/layout';
+import { UpdateFailedNotice } from './UpdateFailedNotice';
+
+interface HealthSavingRowProps {
+  isOn: boolean;
+  onDisable: () => void;
+}
+
+export function HealthSavingRow({ isOn, onDisable }: HealthSavingRowProps): ReactNode {
+  const { healthSync } = useServices();
+  const [error, setError] = useState<HealthSyncError | null>(null);
+  const { runAction: enableSaving, hasFailed } = useAction(async () => {
+    setError(null);
+    const result = await healthSync.enableSaving();
+    if (result !== 'success') setError(result);
+  });
+  return (
+    <View style={(hasFailed || error !== null) && styles.withNotice}>
+      <SwitchRow
+        icon={Heart}
+        title={`Save to ${healthSync.displayName}`}
+        isOn={isOn}
+        onChange={isOn ? onDisable : enableSaving}
+      />
+      {hasFailed && <UpdateFailedNotice />}
+      {error !== null && <HealthErrorNotice error={error} />}
+    </View>
+  );
+}
+
+function HealthErrorNotice({ error }: { error: HealthSyncError }): ReactNode {
+  const { healthSync, systemSettings } = useServices();
+  const { runAction: openHealthPage } = useAction(() => systemSettings.openPage('health'));
+  const storeName = healthSync.displayName;
+  switch (error) {
+    case 'denied':
+      return (
+        <Notice
+          tone="warning"
+          message={`Allow this app to save workouts in ${storeName}, then turn this on again.`}
+          action={{ label: `Open ${storeName}`, onPress: openHealthPage }}
+        />
+      );
+    case 'unavailable':
+      // Only Android's health store can be installed.
+      return Platform.OS === 'android' ? (
+        <Notice
+          tone="warning"
+          message={`${storeName} is missing or out of date on this phone.`}
+          action={{ label: `Get ${storeName}`, onPress: openHealthPage }}
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          message={`${storeName} isn’t available on this phone. Your rides are still saved here.`}
+        />
+      );
+    case 'writeFailed':
+      return <Notice tone="warning" message={`${storeName} didn’t answer. Please try again.`} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  withNotice: { paddingBottom: CARD_GAP },
+});
