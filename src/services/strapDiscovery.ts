@@ -17,10 +17,11 @@ const FIRST_RESULT_TIMEOUT_MS = 15_000;
 
 /** 'timedOut': the scan continues, but a strap in range would have been found by now. */
 export type DiscoveryStatus =
-  Exclude<BluetoothAccess, 'granted'> | 'checking' | 'scanning' | 'timedOut' | 'failed';
+  Exclude<BluetoothAccess, 'granted'> | 'scanning' | 'timedOut' | 'failed';
 
 export interface StrapDiscoveryState {
-  status: DiscoveryStatus;
+  /** Null until the first access check has settled. */
+  status: DiscoveryStatus | null;
   /** In order of discovery. Only `resetDiscovery` removes one, so a strap keeps its index. */
   straps: NearbyStrap[];
 }
@@ -34,7 +35,7 @@ export interface StrapDiscovery {
   resetDiscovery(): void;
 }
 
-const INITIAL_STATE: StrapDiscoveryState = { status: 'checking', straps: [] };
+const INITIAL_STATE: StrapDiscoveryState = { status: null, straps: [] };
 
 type Dependencies = Pick<Ports, 'appLifecycle' | 'clock' | 'logger' | 'strapScanner'>;
 

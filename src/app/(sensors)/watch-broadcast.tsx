@@ -1,0 +1,1 @@
+export { WatchBroadcastScreen as default } from '../../screens/watchBroadcast/WatchBroadcastScreen';

@@ -1,0 +1,1 @@
+export { WatchSetupScreen as default } from '../../screens/watchSetup/WatchSetupScreen';

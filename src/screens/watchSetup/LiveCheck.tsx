@@ -1,0 +1,39 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useColors } from '../../theme/colors';
+
+export function LiveCheck({ bpm }: { bpm: number | null }): ReactNode {
+  const colors = useColors();
+  useAnnouncement(bpm === null ? undefined : 'Receiving your heart rate');
+  if (bpm === null) {
+    return (
+      <Card style={[styles.waiting, { backgroundColor: colors.accentSurface }]}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <Text variant="bodyStrong" color="accent">
+          Waiting for your heart rate
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card style={[styles.receiving, { backgroundColor: colors.accent }]}>
+      <Heart color={colors.onAccent} fill={colors.onAccent} size={56} />
+      <Text variant="title" color="onAccent" align="center" style={styles.reading}>
+        Receiving {bpm} bpm
+      </Text>
+      <Text color="onAccent" align="center">
+        You’re all set. From now on, your watch starts with each ride.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+  receiving: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  reading: { fontVariant: ['tabular-nums'] },
+});
