@@ -11,9 +11,11 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import omit from 'lodash/omit';
+import type { HrPoint } from '../domain/hrChart';
 import type { DateRange, LocalDate } from '../domain/localDate';
 import type { HrSample, LocationSample, Ride } from '../domain/ride';
 import type { Database } from './database';
+import { listHrChartPoints } from './hrChartQuery';
 import { hrSamples, locationSamples, rides } from './schema';
 
 export interface RidePageRequest {
@@ -22,19 +24,21 @@ export interface RidePageRequest {
   pageSize: number;
 }
 
-/** Only `listHrSamples` and `listLocationSamples` read sample rows. */
+/** Only `listHrChartPoints`, `listHrSamples` and `listLocationSamples` read sample rows. */
 export interface RideQueries {
   /** Finds a ride of any status. */
   findRide(rideId: string): Ride | null;
   /** Finds the ride whose status is 'recording' or 'ended'. */
   findUnsavedRide(): Ride | null;
   findFirstSavedDate(): LocalDate | null;
-  countSavedRides(): number;
+  countSavedRides(range?: DateRange): number;
   /** Oldest first. Without `range`, returns every saved ride. */
   listSavedRides(range?: DateRange): Ride[];
   /** Newest first. */
   listSavedRidePage(request: RidePageRequest): Ride[];
   listPendingHealthSyncRides(): Ride[];
+  /** At most 800 samples, which include the peaks. */
+  listHrChartPoints(ride: Ride): HrPoint[];
   listHrSamples(rideId: string): HrSample[];
   listLocationSamples(rideId: string): LocationSample[];
 }
@@ -46,6 +50,10 @@ const LOCATION_SAMPLE_COLUMNS = omit(getTableColumns(locationSamples), 'rideKey'
 /** Matches the index `rides_by_status_and_date`, so that no query sorts. */
 const ORDER_COLUMNS = [rides.localDate, rides.startedAtMs, rides.id];
 const IS_SAVED = eq(rides.status, 'saved');
+
+function isSavedInRange(range?: DateRange): SQL | undefined {
+  return and(IS_SAVED, range && between(rides.localDate, range.startDate, range.endDate));
+}
 
 // Queries end in `all`, never `get`: drizzle's Expo driver does not reset a statement after `get`,
 // and an unfinished statement blocks VACUUM.
@@ -70,8 +78,12 @@ export function createRideQueries(database: Database): RideQueries {
       return firstRide?.localDate ?? null;
     },
 
-    countSavedRides() {
-      const [row] = database.select({ rideCount: count() }).from(rides).where(IS_SAVED).all();
+    countSavedRides(range) {
+      const [row] = database
+        .select({ rideCount: count() })
+        .from(rides)
+        .where(isSavedInRange(range))
+        .all();
       return row?.rideCount ?? 0;
     },
 
@@ -79,7 +91,7 @@ export function createRideQueries(database: Database): RideQueries {
       database
         .select(RIDE_COLUMNS)
         .from(rides)
-        .where(and(IS_SAVED, range && between(rides.localDate, range.startDate, range.endDate)))
+        .where(isSavedInRange(range))
         .orderBy(...ORDER_COLUMNS.map(asc))
         .all(),
 
@@ -96,6 +108,8 @@ export function createRideQueries(database: Database): RideQueries {
     },
 
     listPendingHealthSyncRides: () => listRidesWhere(eq(rides.healthSyncState, 'pending')),
+
+    listHrChartPoints: (ride) => listHrChartPoints(database, ride),
 
     listHrSamples: (rideId) =>
       database
