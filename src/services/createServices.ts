@@ -13,6 +13,7 @@ import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
 import { createDataEraser, type DataEraser } from './dataEraser';
 import { createBackupExport, type BackupExport } from './backup/backupExport';
 import { createBackupRestore, type BackupRestore } from './backup/backupRestore';
+import { createRideExport, type RideExport } from './rideExport';
 import { createRideHistory, type RideHistory } from './rideHistory';
 import { createRidePermissions, type RidePermissions } from './ridePermissions';
 import { createRiderProfile, type RiderProfile } from './riderProfile';
@@ -34,6 +35,7 @@ export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
   dataEraser: DataEraser;
   backupExport: BackupExport;
   backupRestore: BackupRestore;
+  rideExport: RideExport;
   rideHistory: RideHistory;
   ridePermissions: RidePermissions;
   rideRecorder: RideRecorder;
@@ -79,6 +81,7 @@ export function createServices(dependencies: Dependencies): Services {
     dataEraser: createDataEraser(core),
     backupExport: createBackupExport(core),
     backupRestore: createBackupRestore(core),
+    rideExport: createRideExport(core),
     rideHistory,
     ridePermissions: createRidePermissions(core),
     rideRecorder,
