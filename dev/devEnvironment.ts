@@ -55,10 +55,12 @@ async function applySeed(ports: FakePorts, database: Database, seed: DevSeed): P
   const profileRepository = createProfileRepository(database);
   if (profileRepository.findProfile()) return;
   profileRepository.replaceProfile(seed.profile);
-  if (seed.sensor)
-    {createSensorRepository(database).savePreferredSensor(seed.sensor, ports.clock.getEpochMs());}
-  for (const { ride, samples } of seed.rides)
-    {createRideRepository(database).insertRide(ride, samples);}
+  if (seed.sensor) {
+    createSensorRepository(database).savePreferredSensor(seed.sensor, ports.clock.getEpochMs());
+  }
+  for (const { ride, samples } of seed.rides) {
+    createRideRepository(database).insertRide(ride, samples);
+  }
   seedWeeks(ports, database, seed.historyWeekCount);
   setPermissions(ports, 'granted');
 }
@@ -82,7 +84,9 @@ export async function createDevEnvironment(options: DevOptions): Promise<DevEnvi
   ports.strapSource.batteryPercent = 70;
   if (!automation) ports.logger.logError = console.error;
 
-  const { openStorage } = await import('./browserStorage');
+  const { openStorage } = await (Platform.OS === 'web'
+    ? import('./browserStorage')
+    : import('./phoneStorage'));
   const storage = await openStorage(ports);
   const { database } = storage;
   await loadPhoneState(ports, storage);
@@ -91,8 +95,9 @@ export async function createDevEnvironment(options: DevOptions): Promise<DevEnvi
   let launchCount = 0;
   const launcher = createLauncher({ ...ports, ...storage.filePorts }, async () => {
     launchCount++;
-    if (options.databaseMode === 'failOnce' && launchCount === 1)
-      {throw new Error('Simulated database failure');}
+    if (options.databaseMode === 'failOnce' && launchCount === 1) {
+      throw new Error('Simulated database failure');
+    }
     return options.databaseMode === 'pending' ? new Promise<never>(() => {}) : database;
   });
 
@@ -103,15 +108,16 @@ export async function createDevEnvironment(options: DevOptions): Promise<DevEnvi
 
     getServices() {
       const launch = launcher.store.getState();
-      if (launch.status !== 'ready')
-        {throw new Error(`status must be 'ready', received '${launch.status}'`);}
+      if (launch.status !== 'ready') {
+        throw new Error(`status must be 'ready', received '${launch.status}'`);
+      }
       return launch.services;
     },
 
     async advanceTime(durationSec) {
       for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
-        // Browsers delay nested timers by 4 ms, so a long advance yields only every 10 ticks.
-        if (elapsedSec % 10 === 0) await yieldToEventLoop();
+        // Browsers delay nested timers by 4 ms, so a long advance yields only every 30 ticks.
+        if (elapsedSec % 30 === 0) await yieldToEventLoop();
         ports.clock.emitTick();
       }
       await yieldToEventLoop();

@@ -48,6 +48,7 @@ function createAppDriver(page: Page) {
 
   return {
     page,
+    waitForEnvironment,
     launchNewInstall,
     runInApp,
     advanceTime,
@@ -65,6 +66,14 @@ function createAppDriver(page: Page) {
         seed: { profile: buildProfile(profile), sensor, historyWeekCount, rides },
       });
     },
+
+    listCueKinds: () =>
+      runInApp(({ ports }) => ports.audioOutput.playedCues.map((cue) => cue.kind)),
+
+    listSavedRides: () =>
+      runInApp(({ getServices }) =>
+        getServices().rideHistory.store.getState().queries.listSavedRides(),
+      ),
 
     async reloadPage() {
       await runInApp((environment) => environment.persistState());
