@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useColors } from '../../theme/colors';
 import { Text } from '../Text';
+import { useLayoutSize } from '../useLayoutSize';
 
 /** Used until the first layout event. */
 const ESTIMATED_PLOT_WIDTH = 280;
@@ -18,8 +19,8 @@ interface ChartFrameProps {
   getY: (value: number) => number;
   /** Returns SVG elements. */
   renderPlot: (width: number) => ReactNode;
-  /** Covers the plot and handles its touches. */
-  overlay: ReactNode;
+  /** Returns the view that covers the plot and handles its touches. */
+  renderOverlay: (width: number) => ReactNode;
   xAxis: ReactNode;
 }
 
@@ -30,14 +31,14 @@ export function ChartFrame({
   ticks,
   getY,
   renderPlot,
-  overlay,
+  renderOverlay,
   xAxis,
 }: ChartFrameProps): ReactNode {
   const colors = useColors();
-  const [width, setWidth] = useState(ESTIMATED_PLOT_WIDTH);
+  const [{ width }, handleLayout] = useLayoutSize({ width: ESTIMATED_PLOT_WIDTH, height });
   return (
     <View style={styles.frame}>
-      <View style={styles.body} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.body} onLayout={handleLayout}>
         <View style={{ height }}>
           <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
             <Svg width={width} height={height}>
@@ -53,7 +54,7 @@ export function ChartFrame({
               {renderPlot(width)}
             </Svg>
           </View>
-          {overlay}
+          {renderOverlay(width)}
         </View>
         <View aria-hidden>{xAxis}</View>
       </View>

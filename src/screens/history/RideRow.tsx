@@ -9,6 +9,7 @@ import { toWholeMinutes } from '../../domain/format';
 import { sumZoneDurations } from '../../domain/history';
 import type { Ride } from '../../domain/ride';
 import { useRideHeading } from '../../hooks/useRideHeading';
+import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../theme/colors';
 import { getZoneColor } from './zoneDurationDisplay';
 
@@ -29,6 +30,7 @@ function ZoneStrip({ ride }: { ride: Ride }): ReactNode {
 
 export const RideRow = memo(function RideRow({ ride }: { ride: Ride }): ReactNode {
   const colors = useColors();
+  const { healthSync } = useServices();
   const { title, subtitle } = useRideHeading(ride);
   return (
     <Touchable
@@ -48,6 +50,11 @@ export const RideRow = memo(function RideRow({ ride }: { ride: Ride }): ReactNod
             </View>
             <ZoneStrip ride={ride} />
           </View>
+          {ride.healthSyncState === 'failed' && (
+            <Text variant="secondaryBold" color="warning">
+              Not saved to {healthSync.displayName}
+            </Text>
+          )}
         </View>
         <ChevronRight color={colors.textSecondary} size={22} />
       </Card>

@@ -85,13 +85,13 @@ export function TrendCard(): ReactNode {
         summary={`Minutes in your zone in the last ${totals.length} weeks, oldest first: ${weeklyMinutes.join(', ')}`}
         height={CHART_HEIGHT}
         renderPlot={renderPlot}
-        overlay={
+        renderOverlay={() => (
           <ChartColumns
             labels={columnLabels}
             selectedIndex={selectedIndex}
             onSelect={setSelectedIndex}
           />
-        }
+        )}
         xAxis={
           <AxisLabels
             layout="spread"

@@ -85,7 +85,7 @@ export function ZoneBarChart({
       summary={summary}
       height={HEIGHT}
       renderPlot={renderPlot}
-      overlay={<ChartColumns labels={labels} {...selection} />}
+      renderOverlay={() => <ChartColumns labels={labels} {...selection} />}
       xAxis={xAxis}
     />
   );

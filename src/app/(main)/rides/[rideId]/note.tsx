@@ -1,0 +1,1 @@
+export { RideNoteScreen as default } from '../../../../screens/rideDetail/RideNoteScreen';
