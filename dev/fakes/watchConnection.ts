@@ -5,14 +5,14 @@ import type { Clock } from '../../src/ports/Clock';
 import type { WatchConnection } from '../../src/ports/WatchConnection';
 import { createFakeHrSource, type FakeHrSource } from './hrSource';
 
-export interface FakeWatchConnection extends WatchConnection {
+interface FakeWatchConnection extends WatchConnection {
   isWorkoutRunning: boolean;
   sentStatuses: Parameters<WatchConnection['sendRideStatus']>[0][];
   sentCues: CueTone[];
   setStatus(changes: Partial<WatchStatus>): void;
 }
 
-export function createFakeWatchConnection(): FakeWatchConnection {
+function createFakeWatchConnection(): FakeWatchConnection {
   const statusChanges = createEmitter();
   let status: WatchStatus = { isPaired: true, isAppInstalled: true, isReachable: true };
 

@@ -19,7 +19,7 @@ async function openWithSavedStrap(app: AppDriver) {
 }
 
 const ACCESS_STATES: [name: string, access: BluetoothAccess, title: string][] = [
-  ['permission', 'undetermined', 'Let’s find your strap'],
+  ['permission', 'undetermined', 'Straps connect by Bluetooth'],
   ['denied', 'denied', 'We need your permission'],
   ['bluetooth-off', 'poweredOff', 'Bluetooth is off'],
   ['location-off', 'locationOff', 'Location is off'],
@@ -115,6 +115,8 @@ defineScreenState('sensors--forget', async (app) => {
 defineScreenState('sensors--watch-ready', async (app) => {
   await app.launchConfigured({ sensor: WATCH_SENSOR, path: '/sensors' });
   await app.expectText('Ready');
+  await app.runInApp(({ ports }) => ports.strapScanner.setAccess('undetermined'));
+  await app.expectText('Find my strap');
 });
 
 defineScreenState('sensors--bluetooth-off-during-ride', async (app) => {

@@ -7,7 +7,7 @@ async function openWatchSetup(app: AppDriver, status: Partial<WatchStatus> = {})
   await app.launchConfigured({ sensor: null, path: '/sensors?next=ride' });
   await app.runInApp(({ ports }, value) => ports.watch.connection.setStatus(value), status);
   await app.pressControl(/^Watch/);
-  await app.expectText('Install the watch app');
+  await app.expectText('Other watches');
 }
 
 async function expectCurrentStep(app: AppDriver, stepNumber: number) {

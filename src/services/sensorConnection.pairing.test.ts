@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { TEST_STRAP } from '../../test/builders';
 import { createConfiguredDevice } from '../../test/testDevice';
 import { createSensorRepository } from '../database/sensorRepository';
@@ -189,4 +190,40 @@ describe('forgetSensor', () => {
     expect(connection.forgetSensor).toThrow(/readonly/);
     expect(getState()).toMatchObject({ sensor: TEST_STRAP, status: 'connected' });
   });
+});
+
+test('holds exactly the preferred connection after any sequence of events', async () => {
+  const handlersByEvent = {
+    pairSavedStrap: ({ connection }) => connection.pairSensor(TEST_STRAP),
+    pairOtherStrap: ({ connection }) => connection.pairSensor(OTHER_STRAP),
+    pairWatch: ({ connection }) => connection.pairSensor(WATCH_SENSOR),
+    cancelPairing: ({ connection }) => connection.cancelPairing(),
+    forgetSensor: ({ connection }) => connection.forgetSensor(),
+    startRide: ({ connection }) => connection.setRiding(true),
+    endRide: ({ connection }) => connection.setRiding(false),
+    dropStrap: ({ strap }) => strap.dropConnection(),
+    enterBackground: ({ device }) => device.appLifecycle.setInForeground(false),
+    enterForeground: ({ device }) => device.appLifecycle.setInForeground(true),
+    emitTick: ({ device }) => device.clock.emitTick(),
+  };
+  const eventSequences = fc.array(fc.constantFrom(...Object.keys(handlersByEvent)), {
+    minLength: 20,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(eventSequences, async (events) => {
+      const context = await connectStrap();
+      const { device, strap, getState } = context;
+      device.watch.connection.startWorkout();
+      device.watch.source.setBpm(112);
+
+      for (const event of [...events, 'enterForeground']) handlersByEvent[event](context);
+      await device.advanceTime(6);
+
+      const preferredKind = getState().sensor?.kind;
+      expect(strap.isConnected()).toBe(preferredKind === 'strap');
+      expect(device.watch.source.isConnected()).toBe(preferredKind === 'watch');
+    }),
+    { seed: 1, numRuns: 100 },
+  );
 });

@@ -24,7 +24,7 @@ const DESCRIPTIONS = {
   notFound: {
     tone: 'warning',
     label: 'Not found',
-    advice: 'Are you wearing it, and is Bluetooth on? We’ll keep trying.',
+    advice: 'Are you wearing it? We’ll keep trying to connect.',
   },
   watchIdle: {
     tone: 'accent',

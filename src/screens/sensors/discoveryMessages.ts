@@ -31,8 +31,8 @@ export const DISCOVERY_MESSAGES: Record<DiscoveryStatus, DiscoveryMessage> = {
   undetermined: {
     icon: Bluetooth,
     tone: 'accent',
-    title: 'Let’s find your strap',
-    message: `Allow “${getPermissionName()}” when your phone asks, so we can find your strap and read your heart rate.`,
+    title: 'Straps connect by Bluetooth',
+    message: `Allow “${getPermissionName()}” when your phone asks, so we can read your heart rate.`,
     action: { label: 'Find my strap', settingsPage: null },
   },
   denied: {

@@ -6,15 +6,21 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useColors } from '../../theme/colors';
 
-export function LiveCheck({ bpm }: { bpm: number | null }): ReactNode {
+interface LiveCheckProps {
+  bpm: number | null;
+  isLaunching: boolean;
+}
+
+export function LiveCheck({ bpm, isLaunching }: LiveCheckProps): ReactNode {
   const colors = useColors();
-  useAnnouncement(bpm === null ? undefined : 'Receiving your heart rate');
+  const waitingMessage = isLaunching ? 'Now look at your watch' : 'Waiting for your heart rate';
+  useAnnouncement(bpm === null ? waitingMessage : 'Receiving your heart rate');
   if (bpm === null) {
     return (
       <Card style={[styles.waiting, { backgroundColor: colors.accentSurface }]}>
         <ActivityIndicator aria-hidden color={colors.accent} />
         <Text variant="bodyStrong" color="accent">
-          Waiting for your heart rate
+          {waitingMessage}
         </Text>
       </Card>
     );
@@ -23,7 +29,7 @@ export function LiveCheck({ bpm }: { bpm: number | null }): ReactNode {
     <Card style={[styles.receiving, { backgroundColor: colors.accent }]}>
       <Heart color={colors.onAccent} fill={colors.onAccent} size={56} />
       <Text variant="title" color="onAccent" align="center" style={styles.reading}>
-        Receiving {bpm} bpm
+        Receiving {bpm}&nbsp;bpm
       </Text>
       <Text color="onAccent" align="center">
         You’re all set. From now on, your watch starts with each ride.

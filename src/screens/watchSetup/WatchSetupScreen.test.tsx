@@ -33,6 +33,14 @@ test.each([
   expect(countDoneSteps()).toBe(expectedCount);
 });
 
+test('directs the rider to the watch after "Start my watch"', async () => {
+  await openWatchSetup();
+
+  await pressControl('Start my watch');
+
+  expect(screen.getByText('Now look at your watch')).toBeVisible();
+});
+
 test('marks all 4 steps done on the first reading', async () => {
   await completeWatchSetup();
 

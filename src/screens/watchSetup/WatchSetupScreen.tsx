@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import Watch from 'lucide-react-native/icons/watch';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { navigateBack } from '../../components/NavigationBar';
@@ -17,6 +17,12 @@ import { getStepState, SETUP_STEPS } from './setupSteps';
 function AppleWatchSetup({ watchSetup }: { watchSetup: WatchSetup }): ReactNode {
   const { stage, hasTimedOut, bpm } = useWatchSetup(watchSetup);
   const { rideButton, buildHref } = useSensorFlow();
+  const [isLaunching, setIsLaunching] = useState(false);
+
+  function launchWatchApp(): void {
+    setIsLaunching(true);
+    watchSetup.launchWatchApp();
+  }
 
   function openOtherWatches(): void {
     router.navigate(buildHref('/watch-broadcast'));
@@ -28,7 +34,7 @@ function AppleWatchSetup({ watchSetup }: { watchSetup: WatchSetup }): ReactNode 
         return { label: 'I have another watch', onPress: openOtherWatches };
       case 'notOpen':
       case 'waiting':
-        return { label: 'Start my watch', onPress: watchSetup.launchWatchApp };
+        return { label: 'Start my watch', onPress: launchWatchApp };
       case 'receiving':
         return rideButton ?? { label: 'Done', onPress: navigateBack };
       default:
@@ -52,7 +58,7 @@ function AppleWatchSetup({ watchSetup }: { watchSetup: WatchSetup }): ReactNode 
         />
       ) : (
         <>
-          <LiveCheck bpm={bpm} />
+          <LiveCheck bpm={bpm} isLaunching={isLaunching} />
           <ListGroup>
             {SETUP_STEPS.map((step, stepIndex) => (
               <SetupStepRow
