@@ -1,12 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { createDateFormatter } from '../src/domain/dateFormatter';
 import { listDatesInRange } from '../src/domain/localDate';
 import { getPageSize } from '../src/domain/report/pageSize';
 import { getReportQueryRange } from '../src/domain/report/report';
-import { buildReportContent } from '../src/domain/report/reportContent';
 import { renderReportHtml } from '../src/domain/report/reportHtml';
 import { calculateZoneBands } from '../src/domain/zones';
 import { buildProfile, buildRide } from '../test/builders';
+import { buildTestReport } from '../test/reportBuilders';
 
 const PAGE_SIZES = { A4: getPageSize('GB'), Letter: getPageSize('US') };
 const POINTS_PER_CSS_PIXEL = { Android: 0.75, iOS: 0.8 };
@@ -15,7 +14,6 @@ const LANGUAGE_TAGS = ['en-US', 'pt-BR'];
 
 /** Every note at its longest, and the most digits in every column. */
 function renderFullestReport(languageTag: string) {
-  const today = '2027-05-16';
   const profile = buildProfile({
     takesHrMedication: true,
     zoneMethod: 'custom',
@@ -23,7 +21,7 @@ function renderFullestReport(languageTag: string) {
     customZoneSource: 'talkTest',
     upperLimitBpm: 140,
   });
-  const rides = listDatesInRange(getReportQueryRange(today)).flatMap((localDate, dayIndex) =>
+  const rides = listDatesInRange(getReportQueryRange('2027-05-13')).flatMap((localDate, dayIndex) =>
     [180, 190, 200].map((maxHr) =>
       buildRide({
         localDate,
@@ -32,12 +30,7 @@ function renderFullestReport(languageTag: string) {
       }),
     ),
   );
-  const dateFormatter = createDateFormatter({
-    languageTag,
-    regionCode: null,
-    uses24HourClock: null,
-  });
-  return renderReportHtml(buildReportContent({ profile, rides, today, dateFormatter }));
+  return renderReportHtml(buildTestReport({ profile, rides, languageTag }));
 }
 
 function countPdfPages(pdf: Buffer) {

@@ -2,6 +2,7 @@ import { addLocalDays } from '../src/domain/localDate';
 import { WEEK_PLANS } from '../src/domain/program/plan';
 import { calculateProgramProgress, type ProgramInput } from '../src/domain/program/progress';
 import type { Enrollment } from '../src/domain/program/schedule';
+import type { Ride } from '../src/domain/ride';
 import { buildRide } from './builders';
 
 /** A Monday. The test date, Thursday 13 May 2027, is day 4 of week 5. */
@@ -21,6 +22,10 @@ export function buildPlannedRides(weekCount: number, programStart = TEST_PROGRAM
       }),
     ),
   );
+}
+
+export function buildRidesOnDates(localDates: string[], overrides: Partial<Ride> = {}) {
+  return localDates.map((localDate) => buildRide({ ...overrides, localDate }));
 }
 
 export function buildProgramProgress({

@@ -34,7 +34,7 @@ export function describeCurrentWeek(week: ProgramWeek, today: LocalDate): string
   if (week.completion === 1) return `That’s week ${weekNumber} done. Enjoy your rest!`;
   if (remainingRideCount <= 0) return 'Your rides are done, and that builds the habit.';
   if (week.inTargetMin >= weeklyMin) return 'You have your minutes. Ride again if you like.';
-  if (isBehindPlan(week, today)) return 'Some weeks are like that. No need to catch up.';
+  if (isBehindPlan(week, today)) return 'A lighter week. No need to catch up.';
 
   const remainingDays = formatCount(countDaysBetween(today, week.endDate) + 1, 'day');
   return `${formatCount(remainingRideCount, 'ride')} to go, with ${remainingDays} left.`;

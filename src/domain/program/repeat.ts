@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { addLocalDays, DAYS_PER_WEEK, type DateRange, type LocalDate } from '../localDate';
 import { PROGRAM_WEEK_COUNT, type WeekPlan } from './plan';
 import {
@@ -52,9 +53,10 @@ export function listRepeatableWeeks({ weeks, today }: ProgramProgress): ProgramW
   return weeks.filter((week) => !week.isRepeated && week.startDate <= today).reverse();
 }
 
+/** The first option is the one to suggest. */
 export function listRepeatOptions(progress: ProgramProgress): RepeatOption[] {
   const resumeWeekNumber = findResumeWeekNumber(progress);
-  return listRepeatableWeeks(progress).map((week) => {
+  const options = listRepeatableWeeks(progress).map((week) => {
     const repeatedWeeks = calculateRepeatedWeeks(progress, week);
     const programEndDate = getProgramRange({ ...progress.enrollment, repeatedWeeks }).endDate;
     const laterWeekCount = PROGRAM_WEEK_COUNT - week.plan.weekNumber;
@@ -66,4 +68,5 @@ export function listRepeatOptions(progress: ProgramProgress): RepeatOption[] {
       programEndDate,
     };
   });
+  return sortBy(options, (option) => !option.isResumeWeek);
 }

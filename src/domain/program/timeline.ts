@@ -4,8 +4,8 @@ import { describePlan } from './messages';
 import type { ProgramProgress, ProgramWeek } from './progress';
 
 export interface TimelineEntry extends DateRange {
-  /** A past repeated week is 'extra' with rides, and 'break' without. */
-  kind: 'past' | 'current' | 'future' | 'extra' | 'break';
+  /** A past week is 'ridden' or 'rest', and if it was repeated, 'extra' or 'break'. */
+  kind: 'future' | 'current' | 'ridden' | 'rest' | 'extra' | 'break';
   title: string;
   detail: string;
   completion: number;
@@ -23,10 +23,13 @@ function describeWeek(
     return { kind: 'current', title, detail: rides.length > 0 ? result : describePlan(plan) };
   }
   if (!week.isRepeated) {
-    return { kind: 'past', title, detail: rides.length > 0 ? result : 'A week off the bike' };
+    return rides.length > 0
+      ? { kind: 'ridden', title, detail: result }
+      : { kind: 'rest', title, detail: 'A week off the bike' };
   }
-  if (rides.length === 0)
+  if (rides.length === 0) {
     return { kind: 'break', title: 'Break', detail: 'The plan waited for you' };
+  }
   const detail = `${formatCount(rides.length, 'ride')} · ${inTargetMin} min`;
   return { kind: 'extra', title: 'Extra week', detail };
 }

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
-import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { toWholeMinutes } from '../format';
+import { sumZoneDurations } from '../history';
 import {
   addLocalDays,
   DAYS_PER_WEEK,
@@ -32,7 +32,7 @@ export interface Report {
 }
 
 function getMeasuredSec(ride: Ride): number {
-  return sum(Object.values(ride.secInZone)) + ride.secBelowZones;
+  return sumBy(sumZoneDurations([ride]), ({ durationSec }) => durationSec);
 }
 
 function calculateFigures(rides: Ride[]): ReportFigures {

@@ -18,7 +18,7 @@ const MAX_LISTED_RANGE_COUNT = 2;
 const CUSTOM_RANGE_SOURCES = {
   rider: 'Chosen by the rider.',
   doctor: 'From a doctor, as entered by the rider.',
-  talkTest: 'Set around the average of a ride on which the rider could talk comfortably.',
+  talkTest: 'Set from a ride on which the rider could talk comfortably.',
 };
 
 export interface ReportRow extends ReportFigures {
@@ -62,12 +62,17 @@ function describeRangeSource(profile: Profile, today: LocalDate): string {
 
 /** A ride's minutes in zone count against the range that it was ridden with. */
 function describeOtherRanges(rides: Ride[], targetRange: string): string | null {
-  const bands = sortBy(rides.map(getRideTargetBand), ['lowBpm', 'highBpm']);
-  const ranges = uniq(bands.map(formatBpmRange)).filter((range) => range !== targetRange);
+  const bands = rides.map(getRideTargetBand).filter((band) => formatBpmRange(band) !== targetRange);
+  const ranges = uniq(sortBy(bands, (band) => band.lowBpm).map(formatBpmRange));
   if (ranges.length === 0) return null;
-  return ranges.length <= MAX_LISTED_RANGE_COUNT
-    ? `Earlier rides used ${ranges.join(' and ')} bpm.`
-    : `Earlier rides used ranges from ${ranges[0]} to ${ranges.at(-1)} bpm.`;
+  if (ranges.length <= MAX_LISTED_RANGE_COUNT) {
+    return `Earlier rides used ${ranges.join(' and ')} bpm.`;
+  }
+  const span = formatBpmRange({
+    lowBpm: Math.min(...bands.map((band) => band.lowBpm)),
+    highBpm: Math.max(...bands.map((band) => band.highBpm)),
+  });
+  return `Earlier rides used ${ranges.length} ranges within ${span} bpm.`;
 }
 
 export function buildReportContent({

@@ -4,7 +4,7 @@ import type { ReportContent, ReportRow } from './reportContent';
 
 /**
  * expo-print lays the page out in the platform's web view, without margins or network.
- * - The body's padding is the margin, because `@page` margins apply on Android only.
+ * - The body's padding is the margin, because iOS does not reliably apply `@page` margins.
  * - Bars are borders, because printing may omit backgrounds.
  * - WebKit prints a CSS pixel as 0.8 pt and Chromium as 0.75 pt, so nothing has a fixed width or
  *   height and the page must still fit when 7% larger.
@@ -17,7 +17,7 @@ const STYLE_SHEET = `
   h1 { font-size: 26pt; color: #0b5d3b; }
   h2 { font-size: 20pt; margin: 12pt 0 2pt; }
   table { width: 100%; margin: 12pt 0 8pt; border-collapse: collapse; }
-  th, td { padding: 2.5pt 0 2.5pt 12pt; text-align: right; white-space: nowrap; }
+  th, td { padding: 4pt 0 4pt 12pt; text-align: right; white-space: nowrap; }
   th:first-child { padding-left: 0; text-align: left; }
   thead th { vertical-align: bottom; border-bottom: 2pt solid #000; }
   thead .minutes { text-align: left; }

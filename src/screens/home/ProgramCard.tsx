@@ -17,12 +17,17 @@ import { useColors } from '../../theme/colors';
 function describeProgram(progress: ProgramProgress | null, dateFormatter: DateFormatter): string {
   if (!progress) return 'Build up gently, week by week';
   if (progress.phase === 'upcoming') {
-    return dateFormatter.formatWeekdayDate(progress.range.startDate);
+    return `Your program begins on ${dateFormatter.formatShortDate(progress.range.startDate)}`;
   }
-  if (progress.phase === 'complete') return 'See what your weeks added up to';
+
+  const resumeWeekNumber = findResumeWeekNumber(progress);
+  if (progress.phase === 'complete') {
+    return resumeWeekNumber === null
+      ? 'See what your weeks added up to'
+      : `You can still pick up at week ${resumeWeekNumber}`;
+  }
 
   const week = progress.currentWeek;
-  const resumeWeekNumber = findResumeWeekNumber(progress);
   if (resumeWeekNumber !== null && week.rides.length === 0) {
     return `Been away? Pick up at week ${resumeWeekNumber}`;
   }

@@ -1,12 +1,17 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
 import { Hint } from '../../components/Hint';
 import { Notice } from '../../components/Notice';
 import { getWeekAdvice } from '../../domain/program/messages';
-import type { ProgramProgress, ProgramWeek } from '../../domain/program/progress';
+import {
+  findResumeWeekNumber,
+  type ProgramProgress,
+  type ProgramWeek,
+} from '../../domain/program/progress';
 import { CurrentWeekCard } from './CurrentWeekCard';
-import { DailyGoalFooter } from './DailyGoalFooter';
+import { DailyGoalControl } from './DailyGoalControl';
 import { RepeatCurrentWeekCard } from './RepeatCurrentWeekCard';
 import { StartedProgramLayout } from './StartedProgramLayout';
 
@@ -16,11 +21,13 @@ interface ActiveProgramProps {
 }
 
 export function ActiveProgram({ progress, week }: ActiveProgramProps): ReactNode {
+  const isAfterBreak = findResumeWeekNumber(progress) !== null;
+  const advice = getWeekAdvice(week.plan, progress.canPromptForEffort && !isAfterBreak);
   return (
     <StartedProgramLayout
       progress={progress}
       dates={week}
-      footer={<DailyGoalFooter suggestedMin={week.plan.perRideMin} />}
+      footer={<DailyGoalControl suggestedMin={week.plan.perRideMin} />}
     >
       <CurrentWeekCard week={week} today={progress.today} />
       {!progress.canPromptForEffort && (
@@ -30,7 +37,12 @@ export function ActiveProgram({ progress, week }: ActiveProgramProps): ReactNode
         </Hint>
       )}
       <RepeatCurrentWeekCard progress={progress} week={week} />
-      <Notice icon={Lightbulb} message={getWeekAdvice(week.plan, progress.canPromptForEffort)} />
+      <Notice icon={Lightbulb} message={advice} />
+      {isAfterBreak && (
+        <Card>
+          <DailyGoalControl suggestedMin={week.plan.perRideMin} variant="tonal" size="small" />
+        </Card>
+      )}
     </StartedProgramLayout>
   );
 }

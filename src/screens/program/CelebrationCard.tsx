@@ -27,7 +27,7 @@ export function CelebrationCard({ totals }: { totals: ProgramTotals }): ReactNod
         </View>
         <Text variant="numberLarge">{formatCount(totals.rideCount, 'ride')}</Text>
         <Text variant="bodyBold" align="center">
-          Look how it all added up. Well done!
+          It all added up. Well done!
         </Text>
       </View>
       <View style={[styles.totals, { borderColor: colors.border }]}>

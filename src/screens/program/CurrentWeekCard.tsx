@@ -54,7 +54,7 @@ export function CurrentWeekCard({
       <View>
         <Text variant="bodyBold">{describeCurrentWeek(week, today)}</Text>
         <Text variant="secondary" color="textSecondary">
-          Suggested plan: {describePlan(week.plan)} in zone
+          Suggested plan: {describePlan(week.plan)}
         </Text>
       </View>
       <RideDays week={week} today={today} />
@@ -65,6 +65,6 @@ export function CurrentWeekCard({
 const styles = StyleSheet.create({
   card: { gap: 14 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 18 },
-  figure: { flexGrow: 1, minWidth: '42%' },
+  figure: { flexGrow: 1, minWidth: '46%' },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginBottom: 2 },
 });

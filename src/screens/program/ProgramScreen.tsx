@@ -12,10 +12,10 @@ export function ProgramScreen(): ReactNode {
     case 'upcoming':
       return <UpcomingProgram progress={progress} />;
     case 'active':
-      // The key scrolls back to the top after a restart.
+      // The key scrolls back to the top after a restart or a repeat.
       return (
         <ActiveProgram
-          key={progress.range.startDate}
+          key={progress.range.endDate}
           progress={progress}
           week={progress.currentWeek}
         />

@@ -18,9 +18,7 @@ export function RepeatWeekScreen(): ReactNode {
   const progress = useProgramProgress();
   // State, so that saving does not change the options while the screen slides out.
   const [options] = useState(() => (progress ? listRepeatOptions(progress) : []));
-  const [selection, setSelection] = useState(
-    options.find((option) => option.isResumeWeek) ?? options[0],
-  );
+  const [selection, setSelection] = useState(options[0]);
   if (!selection) return <Redirect href="/program" />;
   const { weekNumber } = selection.plan;
 

@@ -15,7 +15,11 @@ const DAY_APPEARANCES = {
   open: { label: 'still open', Icon: null, background: 'border', content: 'text' },
 } as const;
 
-function getDayKind(date: LocalDate, { week, today }: RideDaysProps): keyof typeof DAY_APPEARANCES {
+function getDayKind(
+  week: ProgramWeek,
+  date: LocalDate,
+  today: LocalDate,
+): keyof typeof DAY_APPEARANCES {
   if (week.rides.some((ride) => ride.localDate === date)) return 'ride';
   return date < today ? 'rest' : 'open';
 }
@@ -31,8 +35,7 @@ export function RideDays({ week, today }: RideDaysProps): ReactNode {
   return (
     <View style={[styles.week, { borderColor: colors.border }]}>
       {listDatesInRange(week).map((date) => {
-        const { label, Icon, background, content } =
-          DAY_APPEARANCES[getDayKind(date, { week, today })];
+        const { label, Icon, background, content } = DAY_APPEARANCES[getDayKind(week, date, today)];
         return (
           <View
             key={date}
@@ -41,7 +44,13 @@ export function RideDays({ week, today }: RideDaysProps): ReactNode {
             aria-label={`${dateFormatter.formatWeekdayDate(date)}, ${label}`}
             style={styles.day}
           >
-            <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+            <View
+              style={[
+                styles.circle,
+                { backgroundColor: colors[background] },
+                date === today && { borderWidth: 2, borderColor: colors.accent },
+              ]}
+            >
               {Icon && <Icon color={colors[content]} size={18} />}
             </View>
             <Text

@@ -41,7 +41,7 @@ export function StartedProgramLayout({
       {isAfterBreak && (
         <Notice
           icon={Sun}
-          message="Welcome back! After a break, it’s gentler to pick up where you left off."
+          message="Been away? After a break, it’s gentler to pick up where you left off."
         />
       )}
       {children}

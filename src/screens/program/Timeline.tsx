@@ -1,3 +1,4 @@
+import Bike from 'lucide-react-native/icons/bike';
 import Check from 'lucide-react-native/icons/check';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -17,11 +18,17 @@ const MARKER_SIZE = 36;
 
 function EntryMarker({ entry }: { entry: TimelineEntry }): ReactNode {
   const colors = useColors();
-  if (entry.kind === 'break') return <IconBadge icon={Coffee} size={MARKER_SIZE} />;
+  if (entry.kind === 'break' || entry.kind === 'rest') {
+    return <IconBadge icon={Coffee} size={MARKER_SIZE} />;
+  }
   if (entry.kind === 'extra') return <IconBadge icon={Repeat} size={MARKER_SIZE} />;
   return (
     <ProgressRing progress={entry.completion} size={MARKER_SIZE} strokeWidth={4}>
-      {entry.completion === 1 && <Check color={colors.accent} size={18} strokeWidth={3.5} />}
+      {entry.completion === 1 ? (
+        <Check color={colors.accent} size={18} strokeWidth={3.5} />
+      ) : (
+        <Bike color={entry.kind === 'future' ? colors.outline : colors.accent} size={17} />
+      )}
     </ProgressRing>
   );
 }

@@ -21,7 +21,7 @@ export function UpcomingProgram({ progress }: { progress: ProgramProgress }): Re
     >
       <Notice
         icon={Bike}
-        message="Until then, an easy ride is a good way to get to know the colors and the voice."
+        message="Until then, try an easy ride to get to know the colors and the voice."
       />
       <ProgramOverview progress={progress} />
     </Screen>

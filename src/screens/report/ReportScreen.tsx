@@ -31,7 +31,7 @@ function EmptyReport(): ReactNode {
       <StateMessage
         icon={FileText}
         title="No rides in the last 12 weeks"
-        message="After your next ride, you can make a one-page report here to take to an appointment."
+        message="After your next ride, you can make a report here to take to an appointment."
       />
     </Screen>
   );

@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import type { ButtonProps } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useProfile } from '../../hooks/useProfile';
 import { SaveProgramButton } from './SaveProgramButton';
 
+interface DailyGoalControlProps extends Pick<ButtonProps, 'variant' | 'size'> {
+  suggestedMin: number;
+}
+
 /** The daily goal is the rider's own: only this button changes it to the plan's minutes. */
-export function DailyGoalFooter({ suggestedMin }: { suggestedMin: number }): ReactNode {
+export function DailyGoalControl({
+  suggestedMin,
+  ...buttonProps
+}: DailyGoalControlProps): ReactNode {
   const { dailyGoalMin } = useProfile();
   const confirmation = `Your daily goal matches the plan: ${suggestedMin} min`;
   if (dailyGoalMin === suggestedMin) {
@@ -21,6 +29,7 @@ export function DailyGoalFooter({ suggestedMin }: { suggestedMin: number }): Rea
         Your daily goal is {dailyGoalMin} min
       </Text>
       <SaveProgramButton
+        {...buttonProps}
         label={`Set goal to ${suggestedMin} min`}
         changes={{ dailyGoalMin: suggestedMin }}
         onSaved={() => AccessibilityInfo.announceForAccessibility(confirmation)}
