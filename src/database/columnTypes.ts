@@ -1,5 +1,5 @@
 import { customType } from 'drizzle-orm/sqlite-core';
-import { ZONE_STATES, type ZoneState } from '../domain/ride';
+import { LOCATION_SCALES, ZONE_STATES, type ZoneState } from '../domain/ride';
 
 type ScaledIntegerType = ReturnType<typeof customType<{ data: number; driverData: number }>>;
 
@@ -12,10 +12,9 @@ function defineScaledInteger(scale: number): ScaledIntegerType {
   });
 }
 
-/** 1e-7 degrees: about 1 cm. */
-export const coordinate = defineScaledInteger(1e7);
-export const hundredths = defineScaledInteger(100);
-export const tenths = defineScaledInteger(10);
+export const coordinate = defineScaledInteger(LOCATION_SCALES.coordinate);
+export const speed = defineScaledInteger(LOCATION_SCALES.speed);
+export const length = defineScaledInteger(LOCATION_SCALES.length);
 
 /** Stored as the index in `ZONE_STATES`, whose order is therefore part of the data format. */
 export const zoneState = customType<{ data: ZoneState; driverData: number }>({

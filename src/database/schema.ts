@@ -3,7 +3,7 @@ import type { Profile } from '../domain/profile';
 import type { Ride } from '../domain/ride';
 import type { SensorKind } from '../domain/sensor';
 import type { Zone, ZoneBand } from '../domain/zones';
-import { coordinate, hundredths, tenths, zoneState } from './columnTypes';
+import { coordinate, length, speed, zoneState } from './columnTypes';
 
 /** Holds at most one row. */
 export const profiles = sqliteTable('profiles', {
@@ -114,9 +114,9 @@ export const locationSamples = sqliteTable(
     t: integer('t').notNull(),
     lat: coordinate('lat_e7').notNull(),
     lon: coordinate('lon_e7').notNull(),
-    speedMps: hundredths('speed_cm_per_sec'),
-    accuracyM: tenths('accuracy_dm').notNull(),
-    altitudeM: tenths('altitude_dm'),
+    speedMps: speed('speed_cm_per_sec'),
+    accuracyM: length('accuracy_dm').notNull(),
+    altitudeM: length('altitude_dm'),
   },
   (table) => [primaryKey({ columns: [table.rideKey, table.t] })],
 );

@@ -98,3 +98,23 @@ export function normalizeNote(text: string): string | null {
   }
   return note === '' ? null : note;
 }
+
+/** Stored integers per unit: 1e-7 degrees (about 1 cm), cm/s and dm. Part of the data format. */
+export const LOCATION_SCALES = { coordinate: 1e7, speed: 100, length: 10 };
+
+function roundToScale(value: number, scale: number): number {
+  return Math.round(value * scale) / scale;
+}
+
+/** Applies the stored precision, so that live totals equal those recomputed from stored samples. */
+export function roundLocationSample(sample: LocationSample): LocationSample {
+  const { coordinate, speed, length } = LOCATION_SCALES;
+  return {
+    t: sample.t,
+    lat: roundToScale(sample.lat, coordinate),
+    lon: roundToScale(sample.lon, coordinate),
+    speedMps: sample.speedMps === null ? null : roundToScale(sample.speedMps, speed),
+    accuracyM: roundToScale(sample.accuracyM, length),
+    altitudeM: sample.altitudeM === null ? null : roundToScale(sample.altitudeM, length),
+  };
+}

@@ -3,7 +3,7 @@ import type { CueKind } from '../../domain/cue';
 import { createCueState, selectCue } from '../../domain/cues/cueSelection';
 import { canPromptForEffort, type Profile } from '../../domain/profile';
 import { createMotionTracker } from '../../domain/recording/motion';
-import { getRideTargetBand, toRideSec } from '../../domain/ride';
+import { getRideTargetBand, roundLocationSample, toRideSec } from '../../domain/ride';
 import { getZoneState, type RideConditions } from '../../domain/rideConditions';
 import type { LocationFix } from '../../ports/LocationSource';
 import type { DailyGoal } from './dailyGoal';
@@ -70,7 +70,7 @@ export function createRideCoach(options: CoachOptions): RideCoach {
       // A change of the wall clock can date a fix in the future, where it would block later fixes.
       const takenAtMs = Math.min(unsavedRide.toElapsedMs(monotonicMs), getElapsedMs());
       if (takenAtMs < 0) return;
-      const sample = { ...position, t: toRideSec(takenAtMs) };
+      const sample = roundLocationSample({ ...position, t: toRideSec(takenAtMs) });
       motionTracker.addFix(sample);
       unsavedRide.addLocationSample(sample);
     },

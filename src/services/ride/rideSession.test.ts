@@ -144,7 +144,20 @@ describe('fixes', () => {
     ride.emitFixes(0, 5, 10, 15, 20, 25, 30);
     await ride.sendBpm(108, 1);
 
-    expect(ride.getSnapshot().distanceM).toBeCloseTo(75);
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(75, 1);
+  });
+
+  test('gives the distance of that batch when its fixes arrive singly', async () => {
+    const ride = await startRideWithoutFixes();
+
+    for (const t of [0, 5, 10, 15, 20, 25, 30]) {
+      ride.emitFixes(t);
+      if (t === 10) ride.recorder.pauseRide();
+      if (t === 20) ride.recorder.resumeRide();
+      await ride.sendBpm(108, 5);
+    }
+
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(75, 1);
   });
 
   test('ignores a fix from before the start', async () => {
