@@ -2,6 +2,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = 'd3-|internmap|lucide-react-native|geolib';
 
+// West of UTC and with daylight saving, so that code that confuses local time and UTC fails.
+process.env.TZ = 'America/Los_Angeles';
+
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1GB',

@@ -16,6 +16,10 @@ function FakeDatePicker({ value, onSelect }: DatePickerProps) {
 
 export const TEST_APP_PROPS = { routes: getMockContext('src/app'), DatePicker: FakeDatePicker };
 
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+}
+
 /** Lets promises and UI timers finish. The device's clock does not move. */
 export async function settleUi() {
   await act(() => jest.advanceTimersByTimeAsync(UI_SETTLE_MS));
@@ -23,7 +27,7 @@ export async function settleUi() {
 
 /** Launches the whole app on `device`. Query it with Testing Library's `screen`. */
 export async function renderApp(device: TestDevice) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  installFakeTimers();
   const services = createServices(device);
   render(<App services={services} {...TEST_APP_PROPS} />);
   await settleUi();

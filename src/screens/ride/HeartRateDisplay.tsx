@@ -63,10 +63,15 @@ export function HeartRateDisplay({
 
 /** Fills the free space. The size always fits three digits, so it does not change with the value. */
 function BpmDigits({ bpm }: { bpm: number | null }): ReactNode {
+  const { isCompact } = useRideTheme();
   const [{ width, height }, handleLayout] = useLayoutSize({ width: 350, height: 180 });
   const fontSize = Math.floor(
     Math.min(width / THREE_DIGIT_WIDTH, height / DIGIT_HEIGHT_WITH_MARGIN),
   );
+  const heightLimits = {
+    minHeight: isCompact ? 84 : 140,
+    maxHeight: Math.ceil((width / THREE_DIGIT_WIDTH) * DIGIT_HEIGHT_WITH_MARGIN) + 16,
+  };
   const sizeStyle = {
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT,
@@ -79,7 +84,7 @@ function BpmDigits({ bpm }: { bpm: number | null }): ReactNode {
       role="group"
       aria-label={bpm === null ? 'No heart rate' : `${bpm} beats per minute`}
       onLayout={handleLayout}
-      style={styles.digitArea}
+      style={[styles.digitArea, heightLimits]}
     >
       <RideText
         variant="numberHero"
@@ -94,8 +99,8 @@ function BpmDigits({ bpm }: { bpm: number | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1 },
+  display: { flexGrow: 1, justifyContent: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  digitArea: { flexGrow: 1, minHeight: 84, overflow: 'hidden' },
+  digitArea: { flexGrow: 1, overflow: 'hidden' },
   digits: { position: 'absolute', left: 0, right: 0 },
 });

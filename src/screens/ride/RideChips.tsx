@@ -28,11 +28,7 @@ export function RideChips({
   return (
     <View style={styles.row}>
       <SensorChip />
-      {secToGoal > 0 ? (
-        <Chip icon={Target} label={`${Math.ceil(secToGoal / 60)} min to goal`} />
-      ) : (
-        <Chip icon={Trophy} label="Goal reached" isInverted />
-      )}
+      <GoalChip secToGoal={secToGoal} />
       {audioOn && (
         <Touchable
           role="switch"
@@ -46,6 +42,15 @@ export function RideChips({
       )}
     </View>
   );
+}
+
+function GoalChip({ secToGoal }: { secToGoal: number }): ReactNode {
+  const { isCompact } = useRideTheme();
+  const minutes = Math.ceil(secToGoal / 60);
+  if (minutes === 0) {
+    return <Chip icon={isCompact ? undefined : Trophy} label="Goal reached" isInverted />;
+  }
+  return <Chip icon={Target} label={isCompact ? `${minutes} min` : `${minutes} min to goal`} />;
 }
 
 function SensorChip(): ReactNode {
@@ -74,7 +79,7 @@ function SensorChip(): ReactNode {
 }
 
 interface ChipProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   label?: string;
   isInverted?: boolean;
 }
@@ -83,9 +88,11 @@ function Chip({ icon: Icon, label, isInverted = false }: ChipProps): ReactNode {
   const { colors } = useRideTheme();
   return (
     <View style={[styles.chip, { backgroundColor: isInverted ? colors.text : colors.surface }]}>
-      <View>
-        <Icon color={isInverted ? colors.background : colors.text} size={20} />
-      </View>
+      {Icon && (
+        <View>
+          <Icon color={isInverted ? colors.background : colors.text} size={20} />
+        </View>
+      )}
       {label !== undefined && (
         <RideText variant="secondaryBold" numberOfLines={1} isInverted={isInverted}>
           {label}
@@ -102,7 +109,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 4,
-    marginBottom: -16,
+    marginBottom: -12,
     zIndex: 1,
   },
   button: { minWidth: RIDE_TOUCH_SIZE, minHeight: RIDE_TOUCH_SIZE, justifyContent: 'center' },

@@ -19,14 +19,9 @@ interface RideMetricsProps {
 }
 
 export function RideMetrics({ snapshot, style }: RideMetricsProps): ReactNode {
+  const { distanceM, movingSec, secInTarget, speedMps } = snapshot;
   const { colors, isCompact } = useRideTheme();
   const { units } = useProfile();
-  const stats: Stat[] = [
-    { label: 'Time in zone', value: formatDuration(snapshot.secInTarget) },
-    { label: 'Ride time', value: formatDuration(snapshot.movingSec) },
-    { label: 'Speed', value: formatSpeed(snapshot.speedMps, units), unit: SPEED_UNITS[units] },
-    { label: 'Distance', value: formatDistance(snapshot.distanceM, units), unit: units },
-  ];
   return (
     <View
       style={[
@@ -36,39 +31,42 @@ export function RideMetrics({ snapshot, style }: RideMetricsProps): ReactNode {
         style,
       ]}
     >
-      {stats.map((stat) => (
-        <View
-          key={stat.label}
-          accessible
-          role="group"
-          aria-label={getStatLabel(stat)}
-          style={styles.cell}
-        >
-          <RideText variant={isCompact ? 'chartLabel' : 'bodyStrong'}>{stat.label}</RideText>
-          <View style={styles.value}>
-            <RideText variant={isCompact ? 'numberMedium' : 'numberRide'}>{stat.value}</RideText>
-            {stat.value !== ABSENT_VALUE && (
-              <RideText variant="secondaryBold">{stat.unit}</RideText>
-            )}
-          </View>
-        </View>
-      ))}
+      <View style={styles.row}>
+        <Metric label="Time in zone" value={formatDuration(secInTarget)} />
+        <Metric label="Ride time" value={formatDuration(movingSec)} />
+      </View>
+      <View style={styles.row}>
+        <Metric label="Speed" value={formatSpeed(speedMps, units)} unit={SPEED_UNITS[units]} />
+        <Metric label="Distance" value={formatDistance(distanceM, units)} unit={units} />
+      </View>
+    </View>
+  );
+}
+
+function Metric(stat: Stat): ReactNode {
+  const { isCompact } = useRideTheme();
+  return (
+    <View accessible role="group" aria-label={getStatLabel(stat)} style={styles.metric}>
+      <RideText variant={isCompact ? 'chartLabel' : 'bodyStrong'}>{stat.label}</RideText>
+      <View style={styles.value}>
+        <RideText variant={isCompact ? 'numberMedium' : 'numberRide'}>{stat.value}</RideText>
+        {stat.value !== ABSENT_VALUE && <RideText variant="secondaryBold">{stat.unit}</RideText>}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'space-evenly',
-    rowGap: 4,
+    justifyContent: 'space-evenly',
+    gap: 4,
     borderRadius: CARD_RADIUS,
     paddingLeft: 18,
     paddingVertical: 12,
   },
-  compactGrid: { rowGap: 0, paddingVertical: 6 },
+  compactGrid: { gap: 0, paddingVertical: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   // Two columns that do not move as values change, or one when enlarged text needs more than half.
-  cell: { minWidth: '50%' },
+  metric: { minWidth: '50%', paddingRight: 8 },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: 3, marginTop: -2 },
 });

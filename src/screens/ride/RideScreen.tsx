@@ -63,8 +63,8 @@ function PortraitLayout({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
         <RideChips snapshot={snapshot} />
         <HeartRateDisplay status={snapshot.status} bpm={snapshot.bpm} />
         <ZoneRuler snapshot={snapshot} />
-        <RideMetrics snapshot={snapshot} />
         <RideWarning snapshot={snapshot} />
+        <RideMetrics snapshot={snapshot} />
       </Column>
       <RideControls isPaused={snapshot.isPaused} />
     </>

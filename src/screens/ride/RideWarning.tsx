@@ -23,20 +23,24 @@ const LOCATION_MESSAGES: Record<MissingLocationAccess, string> = {
 };
 
 function getErrorMessage(snapshot: RideSnapshot): string | null {
-  if (snapshot.hasStorageError)
-    {return 'Can’t save right now. Is your phone full? Coaching continues.';}
+  if (snapshot.hasStorageError) {
+    return 'Can’t save right now. Is your phone full? Coaching continues.';
+  }
   if (snapshot.hasAudioError) return 'Cues may not be playing. Keep an eye on the color.';
-  if (snapshot.hasBackgroundError)
-    {return 'Keep the screen on. Cues may stop if you lock your phone.';}
+  if (snapshot.hasBackgroundError) {
+    return 'Keep the screen on. Cues may stop if you lock your phone.';
+  }
   return null;
 }
 
 /** Shows only the most serious problem, to keep the screen readable at a glance. */
 export function RideWarning({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
+  const { isCompact } = useRideTheme();
   const errorMessage = getErrorMessage(snapshot);
   if (errorMessage !== null) return <ErrorBanner message={errorMessage} />;
   if (snapshot.locationAccess === null || snapshot.locationAccess === 'granted') return null;
-  return <LocationBanner access={snapshot.locationAccess} />;
+  // A small phone has no room for a hint that lasts the whole ride.
+  return isCompact ? null : <LocationBanner access={snapshot.locationAccess} />;
 }
 
 function ErrorBanner({ message }: { message: string }): ReactNode {

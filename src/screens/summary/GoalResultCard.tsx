@@ -12,7 +12,7 @@ import type { Ride } from '../../domain/ride';
 import { useToday } from '../../hooks/useToday';
 import { useColors } from '../../theme/colors';
 
-const RING_SIZE = 96;
+const RING_SIZE = 88;
 
 export function GoalResultCard({
   ride,
@@ -38,7 +38,12 @@ export function GoalResultCard({
       </View>
       <View style={styles.figures}>
         <View accessible role="group" aria-label={`${duration} in your zone`}>
-          <Text variant="numberLarge" style={styles.duration}>
+          <Text
+            variant={ride.secInTarget < 3600 ? 'numberLarge' : 'numberRide'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.duration}
+          >
             {duration}
           </Text>
           <Text variant="bodyBold">in your zone</Text>
@@ -54,6 +59,6 @@ export function GoalResultCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
   celebratedRing: { margin: 8 },
-  figures: { flexShrink: 1 },
+  figures: { flexGrow: 1, flexBasis: 116 },
   duration: { marginVertical: -4 },
 });
