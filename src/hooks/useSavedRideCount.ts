@@ -1,8 +1,6 @@
-import type { RideQuery } from '../services/rideHistory';
+import { useCallback } from 'react';
 import { useRideQuery } from './useRides';
 
-const countSavedRides: RideQuery<number> = (queries) => queries.countSavedRides();
-
 export function useSavedRideCount(): number {
-  return useRideQuery(countSavedRides);
+  return useRideQuery(useCallback((queries) => queries.countSavedRides(), []));
 }

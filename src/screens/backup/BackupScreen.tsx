@@ -1,16 +1,15 @@
 import { router, useNavigation } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { Hint } from '../../components/Hint';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { BackupContents } from './BackupContents';
 import { BackupStatusCard } from './BackupStatusCard';
 
 export function BackupScreen(): ReactNode {
@@ -21,7 +20,6 @@ export function BackupScreen(): ReactNode {
   return (
     <Screen
       title="Backup"
-      subtitle="Your rides live only on this phone. A backup file keeps them safe, and brings them to your next one."
       footer={
         <>
           {backup.hasFailed && (
@@ -40,15 +38,11 @@ export function BackupScreen(): ReactNode {
       }
     >
       <BackupStatusCard />
-      <Hint icon={LockKeyholeOpen}>
-        The file contains your heart rates and routes, and has no password. Keep it somewhere
-        private.
-      </Hint>
+      <BackupContents />
       <ListGroup>
         <ListRow
           icon={ArchiveRestore}
           title="Restore from a backup"
-          subtitle="Adds its rides to this phone"
           onPress={() => router.navigate('/restore')}
         />
       </ListGroup>

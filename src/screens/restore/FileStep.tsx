@@ -50,7 +50,13 @@ export function FileStep({ state, isPicking, onPick }: FileStepProps): ReactNode
   return (
     <Screen
       title="Restore"
-      footer={<Button label="Choose a file" isBusy={isPicking} onPress={onPick} />}
+      footer={
+        <Button
+          label={state.status === 'opening' ? 'Opening…' : 'Choose a file'}
+          isBusy={isPicking}
+          onPress={onPick}
+        />
+      }
     >
       {state.status === 'idle' && (
         <StateMessage
@@ -69,7 +75,7 @@ export function FileStep({ state, isPicking, onPick }: FileStepProps): ReactNode
       {state.status === 'rejected' && (
         <StateMessage icon={FileX} tone="warning" {...PROBLEM_TEXTS[state.problem]}>
           <Text variant="bodyStrong" align="center">
-            Nothing on this phone has changed.
+            Nothing was changed.
           </Text>
         </StateMessage>
       )}

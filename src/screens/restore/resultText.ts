@@ -16,13 +16,13 @@ export function getResultText(result: RestoreResult): { title: string; message: 
   if (result.outcome === 'stopped') {
     return {
       title: 'Restore stopped',
-      message: `${changes} Restore the same file to add the rest.`,
+      message: `${changes} To finish, restore the same file again.`,
     };
   }
   if (result.outcome === 'writeFailed') {
     return {
       title: 'We couldn’t finish',
-      message: `${changes} Free up some storage, then restore the same file to add the rest.`,
+      message: `${changes} Free up some storage, then restore the same file again.`,
     };
   }
   if (result.damagedRideCount > 0) {

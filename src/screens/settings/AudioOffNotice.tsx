@@ -7,7 +7,7 @@ export function AudioOffNotice({ onEnable }: { onEnable: () => void }): ReactNod
     <Notice
       tone="warning"
       icon={VolumeOff}
-      message="Audio cues are off, so you won’t hear these."
+      message="Audio cues are off, so nothing plays here or on your rides."
       action={{ label: 'Turn on audio', onPress: onEnable }}
     />
   );

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import type { Profile } from '../../domain/profile';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { useServices } from '../../hooks/useServices';
+import { formatBackupStatus } from '../backup/backupStatus';
 import { HealthSavingRow } from './HealthSavingRow';
 
 interface DataGroupProps {
@@ -26,9 +27,7 @@ export function DataGroup({ profile, onChange }: DataGroupProps): ReactNode {
       <ListRow
         icon={Archive}
         title="Backup and restore"
-        subtitle={
-          backupDate ? `Last made ${dateFormatter.formatFullDate(backupDate)}` : 'No backup yet'
-        }
+        subtitle={formatBackupStatus(backupDate, dateFormatter)}
         onPress={() => router.navigate('/backup')}
       />
       <ListRow icon={FileText} title="Progress report" onPress={() => router.navigate('/report')} />

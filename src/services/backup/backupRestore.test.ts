@@ -70,6 +70,23 @@ describe('progress', () => {
     expect(processedRideCounts).toEqual([0, 1, 2]);
   });
 
+  test('holds the screen wake lock only while restoring', async () => {
+    const device = await createTestDevice();
+    const { backupRestore } = await previewBackup(
+      device,
+      await createBackup({ rides: [buildRide()] }),
+    );
+    await device.advanceTime(1);
+    const isHeldByStatus = {};
+    backupRestore.store.subscribe(({ status }) => {
+      isHeldByStatus[status] = device.screenWakeLock.isHeld;
+    });
+
+    await backupRestore.restoreBackup(WITH_PROFILE);
+
+    expect(isHeldByStatus).toEqual({ restoring: true, finished: false });
+  });
+
   test.each(['stopRestore', 'closeBackup'])('adds no ride after %s', async (methodName) => {
     const device = await createTestDevice();
     const { backupRestore } = await previewBackup(

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { RestoreState } from '../../domain/backup/restore';
 import { createTaskQueue } from '../../domain/taskQueue';
+import type { Ports } from '../../ports/Ports';
 import type { RideHistory } from '../rideHistory';
 import type { ReadonlyStore } from '../store';
 import { mergeBackup, type BackupMergeDependencies } from './backupMerge';
@@ -20,10 +21,11 @@ export interface BackupRestore {
 }
 
 type Dependencies = BackupMergeDependencies &
-  BackupSourceDependencies & { rideHistory: RideHistory };
+  BackupSourceDependencies &
+  Pick<Ports, 'screenWakeLock'> & { rideHistory: RideHistory };
 
 export function createBackupRestore(dependencies: Dependencies): BackupRestore {
-  const { backupStorage, logger, rideHistory } = dependencies;
+  const { backupStorage, logger, rideHistory, screenWakeLock } = dependencies;
   const store = createStore<RestoreState>(() => ({ status: 'idle' }));
   // Keeps `closeBackup` from closing a copy that another call is still opening or reading.
   const { runTask } = createTaskQueue();
@@ -32,6 +34,10 @@ export function createBackupRestore(dependencies: Dependencies): BackupRestore {
 
   function replaceState(state: RestoreState): void {
     store.setState(state, true);
+  }
+
+  function logWakeLockError(error: unknown): void {
+    logger.logError('Failed to change the screen wake lock', error);
   }
 
   async function closeSource(): Promise<void> {
@@ -63,6 +69,8 @@ export function createBackupRestore(dependencies: Dependencies): BackupRestore {
   async function restoreBackup(includesProfile: boolean): Promise<void> {
     if (!openSource) return;
     const { newRideCount } = openSource.preview;
+    // A locked screen suspends the app, which would pause a long restore.
+    await screenWakeLock.acquireLock().catch(logWakeLockError);
     const result = await mergeBackup(dependencies, openSource, {
       includesProfile,
       isStopRequested: () => isStopRequested,
@@ -70,6 +78,7 @@ export function createBackupRestore(dependencies: Dependencies): BackupRestore {
         replaceState({ status: 'restoring', processedRideCount, newRideCount }),
     });
     rideHistory.invalidateQueries();
+    await screenWakeLock.releaseLock().catch(logWakeLockError);
     await closeSource();
     replaceState({ status: 'finished', result });
   }
