@@ -36,3 +36,11 @@ defineScreenState('edit-goal--unsaved-changes', async (app) => {
   await app.pressControl('Back');
   await app.expectText('Discard your changes?');
 });
+
+defineScreenState('edit-goal--save-failure', async (app) => {
+  await app.launchConfigured({ path: '/edit-goal' });
+  await app.pressControl(/^30 minutes/, 'radio');
+  await app.runInApp((environment) => environment.setDiskFull(true));
+  await app.pressControl('Save');
+  await app.expectText(/^We couldn’t save/);
+});

@@ -7,6 +7,13 @@ defineScreenState('welcome--first-launch', async (app) => {
 
 defineScreenState('health-note--from-welcome', async (app) => {
   await app.launchNewInstall();
-  await app.pressControl('Read the health note');
+  await app.pressControl('Full health note');
   await app.expectText('Chest pain or pressure');
+});
+
+defineScreenState('health-note--from-settings', async (app) => {
+  await app.launchConfigured({ path: '/settings' });
+  await app.pressControl(/^Health note/);
+  await app.page.getByText('Your privacy').scrollIntoViewIfNeeded();
+  await app.expectText('Your privacy');
 });

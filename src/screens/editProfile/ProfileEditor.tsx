@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { navigateBack } from '../../components/NavigationBar';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import type { Profile } from '../../domain/profile';
+import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { FormScreen } from '../profileForms/FormScreen';
 import { useSchemaForm } from '../profileForms/useSchemaForm';
@@ -23,8 +25,12 @@ export function ProfileEditor<Input extends FieldValues>({
   ...header
 }: ProfileEditorProps<Input>): ReactNode {
   const { riderProfile } = useServices();
+  const profile = useProfile();
   const form = useSchemaForm(schema, initialInput);
   const [isSaved, setIsSaved] = useState(false);
+  const output = schema.safeParse(useWatch({ control: form.control })).data;
+  const matchesProfile = output !== undefined && isEqual({ ...profile, ...output }, profile);
+  const hasChanges = form.formState.isDirty && !matchesProfile;
 
   // The guard must render as inactive before the screen can close.
   useEffect(() => {
@@ -41,7 +47,7 @@ export function ProfileEditor<Input extends FieldValues>({
       <FormScreen {...header} form={form} submitLabel="Save" onSubmit={saveChanges}>
         {children}
       </FormScreen>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={hasChanges} />
     </>
   );
 }

@@ -8,8 +8,8 @@ const BOUND_LABELS = [...ZONES.map((zone) => `Zone ${zone} starts`), 'Zone 5 end
 export function DoctorRangeFields(): ReactNode {
   return (
     <View style={styles.grid}>
-      <NumberField name="doctorRange.lowBpm" label="Lowest" unit="bpm" style={styles.cell} />
-      <NumberField name="doctorRange.highBpm" label="Highest" unit="bpm" style={styles.cell} />
+      <NumberField name="doctorRange.lowBpm" label="Lowest" style={styles.cell} />
+      <NumberField name="doctorRange.highBpm" label="Highest" style={styles.cell} />
     </View>
   );
 }
@@ -23,7 +23,6 @@ export function ZoneBoundFields(): ReactNode {
           key={label}
           name={`zoneBounds.${boundIndex}`}
           label={label}
-          unit="bpm"
           style={styles.cell}
         />
       ))}
@@ -33,5 +32,6 @@ export function ZoneBoundFields(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  // At 200% text a cell fits three digits but no unit, so the text above the grid names it.
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

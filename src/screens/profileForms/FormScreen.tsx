@@ -1,18 +1,14 @@
-import noop from 'lodash/noop';
-import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useReducedMotion } from '../../components/useReducedMotion';
 import { useAction } from '../../hooks/useAction';
 import { CARD_GAP } from '../../theme/layout';
+import { ScrollToFieldContext, useFieldScrolling } from './useFieldScrolling';
 import type { SchemaForm } from './useSchemaForm';
-
-/** Scrolls a field to the top of the screen, where the keyboard cannot cover its error. */
-export const ScrollToFieldContext = createContext<(fieldView: View) => void>(noop);
 
 interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
   form: SchemaForm<Input, Output>;
@@ -33,22 +29,13 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSubmit,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollViewRef, contentRef, scrollToField } = useFieldScrolling();
   const { runAction: submitForm, hasFailed } = useAction(
     form.handleSubmit((output) => {
       Keyboard.dismiss();
       onSubmit(output);
     }),
   );
-
-  function scrollToField(fieldView: View): void {
-    if (!contentRef.current) return;
-    fieldView.measureLayout(contentRef.current, (_x, y) => {
-      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    });
-  }
 
   return (
     <Screen
@@ -59,7 +46,7 @@ export function FormScreen<Input extends FieldValues, Output>({
           {hasFailed && (
             <Notice
               tone="danger"
-              message="We couldn’t save that. Free up some space on your phone and try again."
+              message="We couldn’t save that. Free up some storage and try again."
             />
           )}
           <Button label={submitLabel} onPress={submitForm} />

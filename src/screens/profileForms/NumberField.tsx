@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { GoalInput } from '../../domain/profileForms/goalForm';
 import type { RiderInput } from '../../domain/profileForms/riderForm';
 import type { ZonesInput } from '../../domain/profileForms/zonesForm';
-import { ScrollToFieldContext } from './FormScreen';
+import { ScrollToFieldContext } from './useFieldScrolling';
 
 interface NumberFieldProps extends Pick<
   TextFieldProps,
@@ -24,20 +24,22 @@ export function NumberField({ name, style, ...textFieldProps }: NumberFieldProps
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(registerInput, () => inputRef.current);
 
-  // A failed submit focuses the first invalid field, so only that one scrolls.
   const scrollIfFocused = useEffectEvent(() => {
     if (viewRef.current && inputRef.current?.isFocused()) scrollToField(viewRef.current);
   });
 
+  // A failed submit focuses the first invalid field, so only that one scrolls.
   useEffect(() => {
-    if (!fieldState.invalid) return undefined;
-    scrollIfFocused();
+    if (fieldState.invalid) scrollIfFocused();
+  }, [fieldState.invalid, formState.submitCount]);
+
+  useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       // The scroll view shrinks for the keyboard in the render that follows this event.
       requestAnimationFrame(() => scrollIfFocused());
     });
     return () => subscription.remove();
-  }, [fieldState.invalid, formState.submitCount]);
+  }, []);
 
   return (
     <View ref={viewRef} style={style}>

@@ -46,15 +46,15 @@ export function ZoneList({ zoneBands, targetZone, onSelect }: ZoneListProps): Re
           >
             <View style={[styles.colorBar, { backgroundColor: ZONE_COLORS[zone] }]} />
             <View style={styles.labels}>
-              <View style={styles.names}>
+              <View style={styles.firstLine}>
                 <Text variant="bodyBold">
                   Zone {zone} · {ZONE_NAMES[zone]}
                 </Text>
-                <Text variant="secondary" color="textSecondary">
-                  {ZONE_DESCRIPTIONS[zone]}
-                </Text>
+                <Text variant="numberSmall">{range ?? ABSENT_VALUE}</Text>
               </View>
-              <Text variant="numberSmall">{range ?? ABSENT_VALUE}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {ZONE_DESCRIPTIONS[zone]}
+              </Text>
             </View>
           </Touchable>
         );
@@ -74,12 +74,11 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   colorBar: { width: 8, borderRadius: 4 },
-  labels: {
-    flex: 1,
+  labels: { flex: 1 },
+  firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  names: { flexShrink: 1 },
 });

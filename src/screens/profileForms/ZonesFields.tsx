@@ -31,8 +31,12 @@ const MEDICATION_MESSAGES = {
 };
 
 function describeSource(source: Source, maxHr: number, isMaxHrMeasured: boolean): string {
-  if (source === 'doctor') return 'Enter the range your doctor gave you. It becomes your zone.';
-  if (source === 'rider') return 'Set where each zone starts, then pick the one to ride in.';
+  if (source === 'doctor') {
+    return 'Enter the range your doctor gave you, in beats per minute. It becomes your zone.';
+  }
+  if (source === 'rider') {
+    return 'Set where each zone starts, in beats per minute. Then pick the one to ride in.';
+  }
   return isMaxHrMeasured
     ? `These zones come from your measured maximum of ${maxHr} bpm.`
     : `From your age, your maximum heart rate is about ${maxHr} beats per minute (bpm).`;

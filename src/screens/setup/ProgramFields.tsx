@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DateField } from '../../components/DateField';
 import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { getStartDateRange } from '../../domain/program/schedule';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { useSetupDraft } from './SetupDraft';
@@ -12,6 +13,7 @@ export function ProgramFields(): ReactNode {
   const today = useToday();
   const { draft, updateDraft } = useSetupDraft();
   const { programStart } = draft;
+  const allowedRange = getStartDateRange(today);
   return (
     <>
       <ListGroup>
@@ -27,6 +29,8 @@ export function ProgramFields(): ReactNode {
         <DateField
           label="Start date"
           value={programStart}
+          minDate={allowedRange.startDate}
+          maxDate={allowedRange.endDate}
           valueText={programStart === today ? 'Today' : dateFormatter.formatFullDate(programStart)}
           onSelect={(date) => updateDraft({ programStart: date })}
         />

@@ -30,14 +30,14 @@ export function WelcomeScreen(): ReactNode {
         <WelcomeIllustration />
         <View style={[styles.column, styles.text]}>
           <ScreenHeader
-            title={'Ride by your heart,\nnot your speed'}
+            title="Ride by your heart, not&nbsp;your speed"
             subtitle="One color and a short voice cue tell you when to change your pedal assist."
           />
           <NoteCard icon={Stethoscope} title="Before you start">
             <Text color="textSecondary">{WELLNESS_NOTE}</Text>
             <Button
               variant="text"
-              label="Read the health note"
+              label="Full health note"
               style={styles.noteLink}
               onPress={() => router.navigate('/health-note')}
             />
