@@ -1,4 +1,10 @@
-import { calculateZoneBands, findZone, getOffsetFromRange } from './zones';
+import {
+  calculateZoneBands,
+  createZoneBands,
+  findZone,
+  getOffsetFromRange,
+  listZoneBounds,
+} from './zones';
 
 test('calculateZoneBands rounds each bound to the nearest integer', () => {
   expect(calculateZoneBands(166)).toEqual([
@@ -8,6 +14,16 @@ test('calculateZoneBands rounds each bound to the nearest integer', () => {
     { zone: 4, lowBpm: 133, highBpm: 149 },
     { zone: 5, lowBpm: 149, highBpm: 166 },
   ]);
+});
+
+test('listZoneBounds inverts createZoneBands', () => {
+  const zoneBands = createZoneBands([70, 85, 100, 120, 140, 160]);
+
+  expect(listZoneBounds(zoneBands)).toEqual([70, 85, 100, 120, 140, 160]);
+});
+
+test('createZoneBands throws for fewer than 6 bounds', () => {
+  expect(() => createZoneBands([70, 85])).toThrow('boundsBpm must have 6 elements, received 2');
 });
 
 test.each([
