@@ -48,6 +48,7 @@ export function Dialog({
       onRequestClose={onCancel}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}
       >

@@ -51,7 +51,7 @@ function HoldToEndButton({ onEnd }: { onEnd: () => void }): ReactNode {
   return (
     <Pressable
       role="button"
-      accessibilityActions={[{ name: 'activate' }, { name: 'endRide', label: 'End ride' }]}
+      accessibilityActions={[{ name: 'activate', label: 'End ride' }]}
       onAccessibilityAction={onEnd}
       onAccessibilityTap={onEnd}
       onPressIn={() => setIsHeld(true)}

@@ -74,7 +74,7 @@ test('keeps recording when "Hold to end" is released after 1 s', async () => {
 test('ends the ride through the accessibility action', async () => {
   await renderRide();
 
-  fireEvent(getEndButton(), 'accessibilityAction', { nativeEvent: { actionName: 'endRide' } });
+  fireEvent(getEndButton(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   await settleUi();
 
   expect(screen.getByText('Ride done')).toBeOnTheScreen();

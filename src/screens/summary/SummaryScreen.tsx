@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { NoteField } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
@@ -22,6 +23,15 @@ function Summary({ ride, canContinue }: { ride: Ride; canContinue: boolean }): R
   const { rideRecorder } = useServices();
   const [noteText, setNoteText] = useState(ride.note ?? '');
   const goalProgress = useGoalProgress(ride);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // iOS does not scroll a focused multiline field into view. The note is the last child.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      scrollViewRef.current?.scrollToEnd();
+    });
+    return () => subscription.remove();
+  }, []);
 
   function handleNoteChange(text: string): void {
     setNoteText(text);
@@ -31,6 +41,7 @@ function Summary({ ride, canContinue }: { ride: Ride; canContinue: boolean }): R
   return (
     <Screen
       kind="root"
+      scrollViewRef={scrollViewRef}
       overline={useRideTimeSpan(ride)}
       title={goalProgress >= 1 ? 'Goal reached' : 'Ride done'}
       titleAction={
