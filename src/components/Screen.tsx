@@ -1,10 +1,14 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../theme/colors';
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/layout';
 import { NavigationBar } from './NavigationBar';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useLayoutSize } from './useLayoutSize';
+
+const CONTENT_BOTTOM_PADDING = 6;
 
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   /** 'stack' has a Back button. 'tab' ends at the tab bar. 'root' has neither. */
@@ -25,6 +29,12 @@ export function Screen({
   title,
   ...header
 }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const [viewport, handleLayout] = useLayoutSize({ width: 0, height: Infinity });
+  const [contentHeight, setContentHeight] = useState(0);
+  // A divider above the footer shows that the content scrolls.
+  const dividerColor =
+    contentHeight - viewport.height > CONTENT_BOTTOM_PADDING ? colors.border : 'transparent';
   const insets = useSafeAreaInsets();
   const bottomPadding = {
     paddingBottom: kind === 'tab' ? CARD_GAP : Math.max(insets.bottom + 4, CARD_GAP),
@@ -34,6 +44,8 @@ export function Screen({
       {kind === 'stack' && <NavigationBar action={navigationAction} />}
       <ScrollView
         ref={scrollViewRef}
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -44,7 +56,9 @@ export function Screen({
         {title !== undefined && <ScreenHeader title={title} {...header} />}
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, bottomPadding, { borderColor: dividerColor }]}>{footer}</View>
+      ) : null}
     </ScreenFrame>
   );
 }
@@ -55,8 +69,8 @@ const styles = StyleSheet.create({
     gap: CARD_GAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 12,
-    paddingBottom: 6,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   stackContent: { paddingTop: 2 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 9, borderTopWidth: 1 },
 });

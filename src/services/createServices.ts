@@ -27,14 +27,14 @@ export interface Dependencies extends Ports {
 }
 
 export interface Services extends Pick<Ports, 'logger' | 'systemSettings'> {
-  calendar: Calendar;
-  dateFormatter: DateFormatter;
-  cuePlayer: CuePlayer;
-  healthSync: HealthSync;
-  reportExport: ReportExport;
-  dataEraser: DataEraser;
   backupExport: BackupExport;
   backupRestore: BackupRestore;
+  calendar: Calendar;
+  cuePlayer: CuePlayer;
+  dataEraser: DataEraser;
+  dateFormatter: DateFormatter;
+  healthSync: HealthSync;
+  reportExport: ReportExport;
   rideExport: RideExport;
   rideHistory: RideHistory;
   ridePermissions: RidePermissions;
@@ -72,15 +72,15 @@ export function createServices(dependencies: Dependencies): Services {
   const watchWorkout = watch && createWatchWorkout({ ...core, rideRecorder, watch });
 
   return {
+    backupExport: createBackupExport(core),
+    backupRestore: createBackupRestore(core),
     calendar,
     cuePlayer,
+    dataEraser: createDataEraser(core),
     dateFormatter,
     healthSync: createHealthSync({ ...core, rideRecorder }),
     logger,
     reportExport: createReportExport(base),
-    dataEraser: createDataEraser(core),
-    backupExport: createBackupExport(core),
-    backupRestore: createBackupRestore(core),
     rideExport: createRideExport(core),
     rideHistory,
     ridePermissions: createRidePermissions(core),
