@@ -19,7 +19,7 @@ async function openWithSavedStrap(app: AppDriver) {
 }
 
 const ACCESS_STATES: [name: string, access: BluetoothAccess, title: string][] = [
-  ['permission', 'undetermined', 'Straps connect by Bluetooth'],
+  ['permission', 'undetermined', 'Riding with a strap?'],
   ['denied', 'denied', 'We need your permission'],
   ['bluetooth-off', 'poweredOff', 'Bluetooth is off'],
   ['location-off', 'locationOff', 'Location is off'],

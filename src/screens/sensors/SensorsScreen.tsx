@@ -36,7 +36,7 @@ export function SensorsScreen(): ReactNode {
           <Notice
             icon={icon}
             tone={tone}
-            message={`${title}. ${message}`}
+            message={`${title}\n${message}`}
             action={discoveryButton ?? undefined}
           />
         ) : (

@@ -31,8 +31,8 @@ export const DISCOVERY_MESSAGES: Record<DiscoveryStatus, DiscoveryMessage> = {
   undetermined: {
     icon: Bluetooth,
     tone: 'accent',
-    title: 'Straps connect by Bluetooth',
-    message: `Allow “${getPermissionName()}” when your phone asks, so we can read your heart rate.`,
+    title: 'Riding with a strap?',
+    message: `Allow “${getPermissionName()}” when your phone asks, so we can find it and read your heart rate.`,
     action: { label: 'Find my strap', settingsPage: null },
   },
   denied: {
