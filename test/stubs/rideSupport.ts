@@ -26,3 +26,13 @@ export function createAndroidRideSupportStub() {
   };
   return stub;
 }
+
+/** Stands in for the Swift side of modules/ride-support. */
+export function createIosRideSupportStub() {
+  return {
+    getMonotonicMs: () => 5_000_000,
+    getUtcOffsetMin: () => 120,
+    getBluetoothPermission: () => 'undetermined',
+    excludeFromBackup: async () => {},
+  };
+}
