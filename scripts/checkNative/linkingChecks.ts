@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import difference from 'lodash/difference';
 import { listFiles, readJson } from './projectFiles';
@@ -7,6 +7,8 @@ import { runCheck } from './runCheck';
 import { runCommand } from './runCommand';
 
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
+const SPEECH_MODULE_PATH =
+  'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt';
 
 type LinkedLibraries = Record<string, { platforms: { ios?: { podspecPath: string } } }>;
 
@@ -44,6 +46,12 @@ export function checkLinking(codegenDirectory: string): void {
     const library = resolveLibraries('ios')['react-native-watch-connectivity'];
     const podspecPath = library?.platforms.ios?.podspecPath ?? '';
     assert.equal(basename(podspecPath), 'RNWatchConnectivity.podspec');
+  });
+
+  runCheck('Android compiles expo-speech with the patch that keeps its engine running', () => {
+    const { configuration } = runAutolinking('resolve', 'android') as { configuration?: unknown };
+    assert.deepEqual(configuration, { buildFromSource: ['expo-speech'] });
+    assert.doesNotMatch(readFileSync(SPEECH_MODULE_PATH, 'utf8'), /OnActivityDestroys/);
   });
 
   for (const platform of ['apple', 'android']) {
