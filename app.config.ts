@@ -106,8 +106,15 @@ const config: ExpoConfig = {
     ['./plugins/withAndroidAccentColor', ACCENT_COLORS],
     './plugins/withoutUnusedIosCapabilities',
     ['expo-router', { sitemap: false }],
-    // Health Connect's client library requires API 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect's client library requires API 26.
+        android: { minSdkVersion: 26 },
+        // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     // The text is English, and the zone ruler runs from left to right in every locale.
     ['expo-localization', { supportsRTL: false }],
     [

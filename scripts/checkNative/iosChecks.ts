@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPlist } from './projectFiles';
 import { runCheck } from './runCheck';
@@ -14,6 +15,13 @@ export function assertPurposeStrings(infoPlist: Record<string, unknown>, keys: s
 export function checkIosProject(projectDirectory: string): void {
   const appDirectory = join(projectDirectory, 'ios/EBikeHeartRate');
   const infoPlist = readPlist(join(appDirectory, 'Info.plist'));
+
+  // https://github.com/expo/expo/issues/46664
+  runCheck('iOS adopts the scene life cycle', () => {
+    const appDelegate = readFileSync(join(appDirectory, 'AppDelegate.swift'), 'utf8');
+    assert.ok(infoPlist.UIApplicationSceneManifest, 'UIApplicationSceneManifest is absent');
+    assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  });
 
   runCheck('iOS has only the audio, Bluetooth and location background modes', () => {
     assert.deepEqual(infoPlist.UIBackgroundModes, ['audio', 'bluetooth-central', 'location']);
