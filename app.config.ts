@@ -165,7 +165,6 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription: PURPOSE_STRINGS.healthUpdate,
       },
     ],
-    'react-native-health-connect',
     '@bacons/apple-targets',
   ],
 };

@@ -11,14 +11,21 @@ interface Permission {
   usesPermissionFlags?: string;
 }
 
+interface Activity {
+  name: string;
+  screenOrientation?: string;
+  targetActivity?: string;
+  'intent-filter': { action: Attributes }[];
+}
+
 interface Manifest {
   'uses-permission': Permission[];
   'uses-permission-sdk-23': Permission[];
   application: {
     allowBackup?: string;
     dataExtractionRules?: string;
-    activity: Attributes;
-    'activity-alias'?: Attributes;
+    activity: Activity;
+    'activity-alias'?: Activity;
     service?: Attributes[];
   };
 }
@@ -28,7 +35,14 @@ interface DataExtractionRules {
   'device-transfer': { include: Attributes[] };
 }
 
-const ARRAY_TAGS = ['uses-permission', 'uses-permission-sdk-23', 'service', 'exclude', 'include'];
+const ARRAY_TAGS = [
+  'uses-permission',
+  'uses-permission-sdk-23',
+  'intent-filter',
+  'service',
+  'exclude',
+  'include',
+];
 
 function readXml(path: string): Record<string, unknown> {
   const parser = new XMLParser({

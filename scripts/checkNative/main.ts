@@ -6,10 +6,12 @@ import { checkProductionBundle } from './bundleChecks';
 import { checkIosProject } from './iosChecks';
 import { checkLinking } from './linkingChecks';
 import { generateNativeProjects } from './prebuild';
+import { checkPrivacyLink } from './privacyLinkChecks';
 import { checkNativeSyntax } from './syntaxChecks';
 import { checkWatchTarget } from './watchChecks';
 
 checkNativeSyntax();
+checkPrivacyLink();
 
 const projectDirectory = mkdtempSync(join(tmpdir(), 'check-native-'));
 try {
