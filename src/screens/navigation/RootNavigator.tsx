@@ -43,6 +43,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Protected guard={hasProfile && (phase === 'idle' || phase === 'recording')}>
           <Stack.Screen name="(sensors)" />
         </Stack.Protected>
+        <Stack.Protected guard={phase === 'idle'}>
+          <Stack.Screen name="restore" />
+        </Stack.Protected>
       </Stack>
     </ThemeProvider>
   );

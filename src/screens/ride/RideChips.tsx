@@ -57,8 +57,8 @@ function SensorChip(): ReactNode {
   const { isCompact } = useRideTheme();
   const { store } = useServices().sensorConnection;
   // Selects single values, so that a reading does not render the chip.
-  const connectedName = useScreenStore(store, ({ sensor, status }) =>
-    status === 'connected' ? sensor?.name : undefined,
+  const connectedName = useScreenStore(store, ({ bpm, sensor }) =>
+    bpm === null ? undefined : sensor?.name,
   );
   const hasLowBattery = useScreenStore(store, ({ batteryPercent }) => isBatteryLow(batteryPercent));
   const label = connectedName ?? 'Searching';
