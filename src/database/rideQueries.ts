@@ -16,6 +16,7 @@ import type { DateRange, LocalDate } from '../domain/localDate';
 import type { HrSample, LocationSample, Ride } from '../domain/ride';
 import type { Database } from './database';
 import { listHrChartPoints } from './hrChartQuery';
+import { listSampleRows } from './sampleRows';
 import { hrSamples, locationSamples, rides } from './schema';
 
 export interface RidePageRequest {
@@ -44,8 +45,6 @@ export interface RideQueries {
 }
 
 const RIDE_COLUMNS = omit(getTableColumns(rides), 'key');
-const HR_SAMPLE_COLUMNS = omit(getTableColumns(hrSamples), 'rideKey');
-const LOCATION_SAMPLE_COLUMNS = omit(getTableColumns(locationSamples), 'rideKey');
 
 /** Matches the index `rides_by_status_and_date`, so that no query sorts. */
 const ORDER_COLUMNS = [rides.localDate, rides.startedAtMs, rides.id];
@@ -111,22 +110,8 @@ export function createRideQueries(database: Database): RideQueries {
 
     listHrChartPoints: (ride) => listHrChartPoints(database, ride),
 
-    listHrSamples: (rideId) =>
-      database
-        .select(HR_SAMPLE_COLUMNS)
-        .from(hrSamples)
-        .innerJoin(rides, eq(rides.key, hrSamples.rideKey))
-        .where(eq(rides.id, rideId))
-        .orderBy(hrSamples.t)
-        .all(),
+    listHrSamples: (rideId) => listSampleRows(database, hrSamples, rideId),
 
-    listLocationSamples: (rideId) =>
-      database
-        .select(LOCATION_SAMPLE_COLUMNS)
-        .from(locationSamples)
-        .innerJoin(rides, eq(rides.key, locationSamples.rideKey))
-        .where(eq(rides.id, rideId))
-        .orderBy(locationSamples.t)
-        .all(),
+    listLocationSamples: (rideId) => listSampleRows(database, locationSamples, rideId),
   };
 }

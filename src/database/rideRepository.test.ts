@@ -34,6 +34,17 @@ test('reads samples back unchanged', async () => {
   }).toEqual(samples);
 });
 
+test('stores an altitude of NaN as null', async () => {
+  const { rideRepository } = await createTestDevice();
+  const ride = buildRide();
+  const samples = buildSamples(1);
+  samples.locationSamples[0].altitudeM = NaN;
+
+  rideRepository.insertRide(ride, samples);
+
+  expect(rideRepository.listLocationSamples(ride.id)[0].altitudeM).toBeNull();
+});
+
 test('deletes the samples of a deleted ride', async () => {
   const { client, rideRepository } = await createTestDevice();
   const ride = buildRide();

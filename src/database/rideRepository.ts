@@ -1,8 +1,8 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq } from 'drizzle-orm';
 import type { Ride, RideSamples } from '../domain/ride';
 import type { Database } from './database';
 import { createRideQueries, type RideQueries } from './rideQueries';
+import { insertSampleRows } from './sampleRows';
 import { hrSamples, locationSamples, rides } from './schema';
 
 /** Each write is one transaction, and throws without a change when it fails. */
@@ -13,32 +13,9 @@ export interface RideRepository extends RideQueries {
   deleteRide(rideId: string): void;
 }
 
-/**
- * Binds all `rows` as one JSON parameter of one statement. `values(rows)` builds a parameter per
- * value in JavaScript, which takes almost three times as long for a whole ride.
- */
-function insertRows<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferSelect'][],
-): void {
-  if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table));
-  const storedRows = rows.map((row: Record<string, unknown>) =>
-    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
-  );
-  const fields = sql.raw(columns.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
-  database
-    .insert(table)
-    .select(sql`SELECT ${fields} FROM json_each(${JSON.stringify(storedRows)})`)
-    .run();
-}
-
 function insertSamples(database: Database, rideKey: number, samples: RideSamples): void {
-  const hrRows = samples.hrSamples.map((sample) => ({ rideKey, ...sample }));
-  const locationRows = samples.locationSamples.map((sample) => ({ rideKey, ...sample }));
-  insertRows(database, hrSamples, hrRows);
-  insertRows(database, locationSamples, locationRows);
+  insertSampleRows(database, hrSamples, rideKey, samples.hrSamples);
+  insertSampleRows(database, locationSamples, rideKey, samples.locationSamples);
 }
 
 export function createRideRepository(database: Database): RideRepository {
