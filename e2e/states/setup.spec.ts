@@ -39,7 +39,7 @@ defineScreenState('setup--birth-year-error', async (app) => {
 
 defineScreenState('setup--heart-rate-errors', async (app) => {
   await openRiderStep(app);
-  await app.pressControl('Add resting or max heart rate');
+  await app.pressControl('Add max or resting heart rate');
   await app.fillField('Resting heart rate', '7');
   await app.fillField('Maximum heart rate', '171,5');
   await app.pressControl('Continue');

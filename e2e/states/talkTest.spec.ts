@@ -23,3 +23,9 @@ defineScreenState('talk-test--accepted', async (app) => {
   await app.pressControl('Use this range');
   await app.expectText('Your zone is now 80–96 bpm');
 });
+
+defineScreenState('talk-test--breathless', async (app) => {
+  await openTalkTest(app);
+  await app.pressControl('Not really');
+  await app.expectText('Take it easier next time');
+});

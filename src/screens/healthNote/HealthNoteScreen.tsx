@@ -5,6 +5,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { navigateBack } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { WELLNESS_NOTE } from './healthText';
@@ -57,6 +59,7 @@ export function HealthNoteScreen(): ReactNode {
           erase them any time in Settings.
         </Text>
       </NoteCard>
+      <Button label="Done" variant="secondary" onPress={navigateBack} />
     </Screen>
   );
 }

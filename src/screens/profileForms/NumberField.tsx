@@ -7,10 +7,7 @@ import type { RiderInput } from '../../domain/profileForms/riderForm';
 import type { ZonesInput } from '../../domain/profileForms/zonesForm';
 import { ScrollToFieldContext } from './useFieldScrolling';
 
-interface NumberFieldProps extends Pick<
-  TextFieldProps,
-  'label' | 'hint' | 'unit' | 'autoFocus' | 'autoComplete'
-> {
+interface NumberFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'unit' | 'autoFocus'> {
   name: FieldPath<RiderInput & ZonesInput & GoalInput>;
   style?: StyleProp<ViewStyle>;
 }
@@ -46,6 +43,7 @@ export function NumberField({ name, style, ...textFieldProps }: NumberFieldProps
       <TextField
         ref={inputRef}
         inputMode="numeric"
+        autoComplete="off"
         returnKeyType="done"
         value={value}
         error={fieldState.error?.message}

@@ -39,7 +39,6 @@ export function RiderFields({ target, autoFocus, extraHealthRow }: RiderFieldsPr
         name="birthYear"
         label="Birth year"
         hint="Four digits, like 1962"
-        autoComplete="birthdate-year"
         autoFocus={autoFocus}
       />
       <ListGroup title="Only if it applies to you">
@@ -57,20 +56,20 @@ export function RiderFields({ target, autoFocus, extraHealthRow }: RiderFieldsPr
         targetZone={target.targetZone}
       />
       <OptionalFields
-        label="Add resting or max heart rate"
+        label="Add max or resting heart rate"
         hasValue={input.restingHr !== '' || input.maxHrOverride !== ''}
       >
-        <NumberField
-          name="restingHr"
-          label="Resting heart rate"
-          unit="bpm"
-          hint="Optional. Your pulse after sitting quietly."
-        />
         <NumberField
           name="maxHrOverride"
           label="Maximum heart rate"
           unit="bpm"
           hint="Optional. If it has been measured, it replaces the estimate from your age."
+        />
+        <NumberField
+          name="restingHr"
+          label="Resting heart rate"
+          unit="bpm"
+          hint="Optional. Your pulse after sitting quietly."
         />
       </OptionalFields>
       {settings && (

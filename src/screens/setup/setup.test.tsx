@@ -76,7 +76,7 @@ test('saves edited zone bounds', async () => {
 
 test('previews the target band of a typed maxHrOverride', async () => {
   await openRiderStep();
-  await pressControl('Add resting or max heart rate');
+  await pressControl('Add max or resting heart rate');
 
   await fillField('Maximum heart rate', '180 bpm');
 

@@ -5,8 +5,8 @@ import { useColors } from '../../theme/colors';
 import { useWelcomeColors } from '../../theme/welcomeColors';
 import { Cyclist } from './Cyclist';
 
-/** One beat, 106 units wide, in relative coordinates. */
-const HEARTBEAT_PATH = 'h24 l9 -10 l8 10 h9 l11 -34 l14 60 l10 -26 h21 ';
+/** One beat, 142 units wide, in relative coordinates. */
+const HEARTBEAT_PATH = 'h60 l9 -10 l8 10 h9 l11 -34 l14 60 l10 -26 h21 ';
 
 /**
  * Fills the height that the text leaves. The scene is far wider than a phone (0–390), so that it
@@ -37,7 +37,7 @@ export function WelcomeIllustration(): ReactNode {
           opacity={colors.nightOpacity}
         />
         <Path
-          d={`M-306 122 ${HEARTBEAT_PATH.repeat(4)}`}
+          d={`M-308 122 ${HEARTBEAT_PATH.repeat(3)}`}
           fill="none"
           stroke={colors.pulse}
           strokeWidth={4.5}
