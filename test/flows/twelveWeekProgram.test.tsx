@@ -6,6 +6,9 @@ import { createConfiguredDevice } from '../testDevice';
 
 const WEEK_SEC = 7 * 24 * 3600;
 
+// The test launches the app 14 times.
+jest.setTimeout(300_000);
+
 /** Week number, rides, and minutes in zone per ride. */
 const WEEKS_BEFORE_REPEAT = [
   [2, 3, 13],

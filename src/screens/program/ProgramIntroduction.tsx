@@ -20,16 +20,7 @@ export function ProgramIntroduction(): ReactNode {
     <Screen
       title={getProgramTitle(null)}
       subtitle="A suggested plan that builds gently, from three short rides a week to five half hours."
-      footer={
-        <>
-          <SaveProgramButton label="Start today" changes={resetProgram(today)} />
-          <Button
-            label="Choose a start date"
-            variant="text"
-            onPress={() => router.navigate('/program-start')}
-          />
-        </>
-      }
+      footer={<SaveProgramButton label="Start today" changes={resetProgram(today)} />}
     >
       <PlanChart progress={null} />
       <ListGroup>
@@ -38,6 +29,11 @@ export function ProgramIntroduction(): ReactNode {
         <ListRow icon={Coffee} title="Rest or repeat a week any time" />
       </ListGroup>
       <PlanDisclaimer />
+      <Button
+        label="Choose a start date"
+        variant="text"
+        onPress={() => router.navigate('/program-start')}
+      />
     </Screen>
   );
 }

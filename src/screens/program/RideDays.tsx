@@ -2,7 +2,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
+import { WeekdayRow } from '../../components/WeekdayRow';
 import { listDatesInRange, type LocalDate } from '../../domain/localDate';
 import type { ProgramWeek } from '../../domain/program/progress';
 import { useServices } from '../../hooks/useServices';
@@ -32,48 +32,19 @@ interface RideDaysProps {
 export function RideDays({ week, today }: RideDaysProps): ReactNode {
   const colors = useColors();
   const { dateFormatter } = useServices();
-  return (
-    <View style={[styles.week, { borderColor: colors.border }]}>
-      {listDatesInRange(week).map((date) => {
-        const { label, Icon, background, content } = DAY_APPEARANCES[getDayKind(week, date, today)];
-        return (
-          <View
-            key={date}
-            accessible
-            role="group"
-            aria-label={`${dateFormatter.formatWeekdayDate(date)}, ${label}`}
-            style={styles.day}
-          >
-            <View
-              style={[
-                styles.circle,
-                { backgroundColor: colors[background] },
-                date === today && { borderWidth: 2, borderColor: colors.accent },
-              ]}
-            >
-              {Icon && <Icon color={colors[content]} size={18} />}
-            </View>
-            <Text
-              variant={date === today ? 'secondaryBold' : 'secondary'}
-              color={date === today ? 'accent' : 'textSecondary'}
-            >
-              {dateFormatter.formatWeekdayInitial(date)}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  );
+  const days = listDatesInRange(week).map((date) => {
+    const { label, Icon, background, content } = DAY_APPEARANCES[getDayKind(week, date, today)];
+    const marker = (
+      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+        {Icon && <Icon color={colors[content]} size={18} />}
+      </View>
+    );
+    return { date, description: label, marker };
+  });
+  return <WeekdayRow days={days} today={today} dateFormatter={dateFormatter} />;
 }
 
 const styles = StyleSheet.create({
-  week: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    borderTopWidth: 1,
-    paddingTop: 14,
-  },
-  day: { alignItems: 'center', gap: 2 },
   circle: {
     width: 32,
     height: 32,

@@ -18,6 +18,8 @@ export function ReportWeeks({ rows }: { rows: ReportRow[] }): ReactNode {
         <View
           key={row.label}
           accessible
+          // The list has no control, so a hardware keyboard scrolls it by focusing its rows.
+          tabIndex={0}
           role="group"
           aria-label={`${row.label}, ${formatCount(row.inTargetMin, 'minute')} in zone, ${describeRides(row)}`}
           style={styles.row}
