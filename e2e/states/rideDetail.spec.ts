@@ -95,7 +95,6 @@ defineScreenState('ride-detail--health-saved', async (app) => {
 for (const healthSyncError of ['denied', 'unavailable'] as const) {
   defineScreenState(`ride-detail--health-${healthSyncError}`, async (app) => {
     await openRide(app, { healthSyncState: 'failed', healthSyncError });
-    await scrollToEnd(app);
     await app.expectText('Try again');
   });
 }

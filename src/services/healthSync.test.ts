@@ -156,6 +156,15 @@ describe('failures', () => {
     expect(device.logger.loggedErrors).toEqual([]);
   });
 
+  test('logs no error when all data is erased during the write', async () => {
+    const { device, services, finishWrite } = await launchDuringWrite();
+    await services.dataEraser.eraseAllData();
+
+    await finishWrite();
+
+    expect(device.logger.loggedErrors).toEqual([]);
+  });
+
   test('leaves a ride unchanged that was erased and restored during the write', async () => {
     const { device, finishWrite } = await launchDuringWrite();
     device.rideRepository.deleteRide(RIDE_ID);

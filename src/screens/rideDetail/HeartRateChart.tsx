@@ -22,14 +22,16 @@ interface HeartRateChartProps {
   onTouch: (rideSec: number | null) => void;
 }
 
+function describeMinutes(durationSec: number): string {
+  return formatCount(toWholeMinutes(durationSec), 'minute');
+}
+
 function describeChart(ride: Ride, bpms: number[]): string {
-  const formatMinutes = (durationSec: number): string =>
-    formatCount(toWholeMinutes(durationSec), 'minute');
   return [
     `Heart rate from ${Math.min(...bpms)} to ${Math.max(...bpms)} bpm`,
-    `${formatMinutes(ride.secInTarget)} in your zone`,
-    `${formatMinutes(ride.secLow)} below`,
-    `${formatMinutes(ride.secHigh)} above`,
+    `${describeMinutes(ride.secInTarget)} in your zone`,
+    `${describeMinutes(ride.secLow)} below`,
+    `${describeMinutes(ride.secHigh)} above`,
     formatCount(ride.pauses.length, 'pause'),
   ].join(', ');
 }

@@ -19,7 +19,7 @@ export function HeartRateReadout({ readout, onClose }: HeartRateReadoutProps): R
     <View style={[StyleSheet.absoluteFill, styles.readout]}>
       <View style={styles.values}>
         <Text variant="secondary" color="textSecondary">
-          At {formatDuration(readout.t)}
+          After {formatDuration(readout.t)}
         </Text>
         <Text variant="numberMedium">
           {readout.kind === 'sample' ? `${readout.bpm} bpm` : GAP_LABELS[readout.kind]}

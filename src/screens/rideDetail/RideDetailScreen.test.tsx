@@ -55,7 +55,7 @@ describe('chart', () => {
 
     fireTouchEvent('responderMove', 400);
 
-    expect(screen.getByText('At 4:40')).toBeVisible();
+    expect(screen.getByText('After 4:40')).toBeVisible();
   });
 
   test('closes the readout when the touch turns into a scroll', async () => {
