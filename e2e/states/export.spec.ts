@@ -25,3 +25,10 @@ defineScreenState('export--failure', async (app) => {
   await app.pressControl('Share file');
   await app.expectText(/couldn’t share the file/);
 });
+
+defineScreenState('export--reversed-range', async (app) => {
+  await app.launchConfigured({ path: '/export', historyWeekCount: 1 });
+  await app.pressControl('Choose dates', 'radio');
+  await app.pickDate('To', '2027-04-01');
+  await app.expectText('Choose the From date or a later one.');
+});

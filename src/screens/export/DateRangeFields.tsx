@@ -5,12 +5,13 @@ import { useServices } from '../../hooks/useServices';
 
 interface DateRangeFieldsProps {
   range: DateRange;
+  isReversed: boolean;
   onChange: (range: DateRange) => void;
 }
 
-/** A date chosen beyond the other end moves that end too, so the range is never reversed. */
 export function DateRangeFields({
   range: { startDate, endDate },
+  isReversed,
   onChange,
 }: DateRangeFieldsProps): ReactNode {
   const { formatFullDate } = useServices().dateFormatter;
@@ -20,15 +21,14 @@ export function DateRangeFields({
         label="From"
         value={startDate}
         valueText={formatFullDate(startDate)}
-        onSelect={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
+        onSelect={(date) => onChange({ startDate: date, endDate })}
       />
       <DateField
         label="To"
+        error={isReversed ? 'Choose the From date or a later one.' : undefined}
         value={endDate}
         valueText={formatFullDate(endDate)}
-        onSelect={(date) =>
-          onChange({ startDate: date < startDate ? date : startDate, endDate: date })
-        }
+        onSelect={(date) => onChange({ startDate, endDate: date })}
       />
     </>
   );

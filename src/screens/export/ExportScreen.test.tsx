@@ -15,6 +15,8 @@ async function openExport() {
 async function chooseDates(startDate: string, endDate: string) {
   await pressControl('Choose dates', 'radio');
   await pickDate('From', startDate);
+  // iOS's calendar stays open until its field is pressed again.
+  for (const field of screen.queryAllByRole('button', { expanded: true })) fireEvent.press(field);
   await pickDate('To', endDate);
 }
 
@@ -49,12 +51,12 @@ test('shows a message instead of sharing a file for an empty range', async () =>
   expect(device.fileSharing.cachedFiles.size).toBe(0);
 });
 
-test('moves the start date to an earlier end date', async () => {
+test('shows an error for an end date before the start date', async () => {
   await openExport();
 
   await chooseDates('2027-05-05', '2027-05-02');
 
-  expect(screen.getByRole('button', { name: 'From, 2 May 2027' })).toBeVisible();
+  expect(screen.getByText('Choose the From date or a later one.')).toBeVisible();
 });
 
 test('shows a failed write', async () => {

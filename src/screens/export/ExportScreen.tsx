@@ -24,6 +24,7 @@ export function ExportScreen(): ReactNode {
     endDate: today,
   });
   const exportRange = usesRange ? range : undefined;
+  const isReversed = usesRange && range.endDate < range.startDate;
   const rideCount = useRideQuery(
     useCallback((queries) => queries.countSavedRides(exportRange), [exportRange]),
   );
@@ -59,8 +60,8 @@ export function ExportScreen(): ReactNode {
           onSelect={() => setUsesRange(true)}
         />
       </ListGroup>
-      {usesRange && <DateRangeFields range={range} onChange={setRange} />}
-      <FilePreview rideCount={rideCount} usesRange={usesRange} />
+      {usesRange && <DateRangeFields range={range} isReversed={isReversed} onChange={setRange} />}
+      {!isReversed && <FilePreview rideCount={rideCount} usesRange={usesRange} />}
     </Screen>
   );
 }
