@@ -5,14 +5,14 @@ import { createRideRepository } from '../database/rideRepository';
 import { createSensorRepository } from '../database/sensorRepository';
 import { createDateFormatter, type DateFormatter } from '../domain/dateFormatter';
 import type { Ports } from '../ports/Ports';
+import { createBackupExport, type BackupExport } from './backup/backupExport';
+import { createBackupRestore, type BackupRestore } from './backup/backupRestore';
 import { createCalendar, type Calendar } from './calendar';
 import { createCuePlayer, type CuePlayer } from './cuePlayer';
+import { createDataEraser, type DataEraser } from './dataEraser';
 import { createHealthSync, type HealthSync } from './healthSync';
 import { createReportExport, type ReportExport } from './reportExport';
 import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
-import { createDataEraser, type DataEraser } from './dataEraser';
-import { createBackupExport, type BackupExport } from './backup/backupExport';
-import { createBackupRestore, type BackupRestore } from './backup/backupRestore';
 import { createRideExport, type RideExport } from './rideExport';
 import { createRideHistory, type RideHistory } from './rideHistory';
 import { createRidePermissions, type RidePermissions } from './ridePermissions';
@@ -69,14 +69,14 @@ export function createServices(dependencies: Dependencies): Services {
   const core = { ...base, rideHistory, riderProfile, sensorConnection };
   const cuePlayer = createCuePlayer(core);
   const rideRecorder = createRideRecorder({ ...core, cuePlayer });
-  const watchWorkout = watch && createWatchWorkout({ ...core, rideRecorder, watch });
+  const watchWorkout = watch && createWatchWorkout({ ...core, cuePlayer, rideRecorder, watch });
 
   return {
     backupExport: createBackupExport(core),
     backupRestore: createBackupRestore(core),
     calendar,
     cuePlayer,
-    dataEraser: createDataEraser(core),
+    dataEraser: createDataEraser({ ...core, rideRecorder }),
     dateFormatter,
     healthSync: createHealthSync({ ...core, rideRecorder }),
     logger,

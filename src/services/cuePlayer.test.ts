@@ -67,13 +67,24 @@ describe('queue', () => {
     expect(player.listPlayed('kind')).toEqual(['resumed', 'inZone']);
   });
 
-  test('keeps a queued cue that is more urgent than the newer one', async () => {
+  test('keeps a queued cue with a higher priority than the newer one', async () => {
     const player = await createTestPlayer();
 
     await player.playCues('resumed', 'upperLimit', 'high', 'goalMet');
 
     expect(player.listPlayed('kind')).toEqual(['resumed', 'upperLimit', 'high', 'goalMet']);
   });
+
+  test.each(['update', 'goalMet'])(
+    "does not replace a queued 'signalLost' with '%s'",
+    async (kind) => {
+      const player = await createTestPlayer();
+
+      await player.playCues('low', 'signalLost', kind);
+
+      expect(player.listPlayed('kind')).toEqual(['low', 'signalLost', kind]);
+    },
+  );
 
   test('starts no sound while one is playing', async () => {
     const player = await createTestPlayer();

@@ -7,14 +7,23 @@ import type { Ports } from '../ports/Ports';
 import type { RiderProfile } from './riderProfile';
 
 const PREVIEW_VALUES = { bpm: 108, secInTarget: 720 };
+/** Every other kind has priority 0. */
+const PRIORITIES: Partial<Record<CueKind, number>> = {
+  upperLimit: 2,
+  high: 1,
+  goalMet: -1,
+  update: -2,
+};
 
 export interface CuePlayer {
   /** Keeps the audio output open for a ride. A failure is retried before each cue. */
   openSession(): void;
   /** Interrupts the current cue and drops the queued ones. */
   closeSession(): void;
-  /** Vibrates at once. The sound waits for the current cue, and replaces queued cues that are not more urgent. */
+  /** Vibrates at once. The sound is queued, and replaces queued cues of equal or lower priority. */
   playCue(cue: Cue): void;
+  /** Keeps a queued 'upperLimit', which neither a pause nor muting silences. */
+  dropQueuedCues(): void;
   /** The next spoken 'low' and 'high' cues include the pedal-assist advice. */
   resetAssistAdvice(): void;
   hasAudioError(): boolean;
@@ -27,9 +36,8 @@ type Dependencies = Pick<Ports, 'audioOutput' | 'hapticOutput' | 'logger'> & {
   riderProfile: RiderProfile;
 };
 
-function getUrgency({ kind }: Cue): number {
-  if (kind === 'upperLimit') return 2;
-  return kind === 'high' ? 1 : 0;
+function getPriority({ kind }: Cue): number {
+  return PRIORITIES[kind] ?? 0;
 }
 
 export function createCuePlayer(dependencies: Dependencies): CuePlayer {
@@ -124,8 +132,12 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
         vibrations.emit(CUE_TONES[cue.kind]);
       }
       if (!isCueAudible(cue.kind, profile)) return;
-      queuedCues = [...queuedCues.filter((queued) => getUrgency(queued) > getUrgency(cue)), cue];
+      queuedCues = [...queuedCues.filter((queued) => getPriority(queued) > getPriority(cue)), cue];
       if (!isPlaying) void playQueuedCues();
+    },
+
+    dropQueuedCues() {
+      queuedCues = queuedCues.filter((cue) => cue.kind === 'upperLimit');
     },
   };
 }

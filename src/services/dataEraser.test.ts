@@ -73,7 +73,17 @@ test('disconnects and forgets the sensor', async () => {
   expect(sensorConnection.store.getState()).toMatchObject({ sensor: null, status: 'disconnected' });
 });
 
-test('forgets the backup date', async () => {
+test('discards a ride that starts while the erasure is running', async () => {
+  const { dataEraser, rideRecorder } = await launchPopulatedDevice();
+
+  const erasure = dataEraser.eraseAllData();
+  rideRecorder.startRide();
+  await erasure;
+
+  expect(rideRecorder.store.getState()).toEqual({ phase: 'idle' });
+});
+
+test('clears the backup date', async () => {
   const { backupExport, dataEraser } = await launchPopulatedDevice();
 
   await dataEraser.eraseAllData();

@@ -1,6 +1,7 @@
 import type { Database } from '../database/database';
 import { compactDatabase, deleteAllRows } from '../database/erasure';
 import type { Ports } from '../ports/Ports';
+import type { RideRecorder } from './ride/rideRecorder';
 import type { RideHistory } from './rideHistory';
 import type { RiderProfile } from './riderProfile';
 import type { SensorConnection } from './sensorConnection';
@@ -13,13 +14,14 @@ export interface DataEraser {
 type Dependencies = Pick<Ports, 'clock' | 'fileSharing' | 'logger' | 'notifier'> & {
   database: Database;
   rideHistory: RideHistory;
+  rideRecorder: RideRecorder;
   riderProfile: RiderProfile;
   sensorConnection: SensorConnection;
 };
 
 export function createDataEraser(dependencies: Dependencies): DataEraser {
   const { clock, database, fileSharing, logger, notifier } = dependencies;
-  const { rideHistory, riderProfile, sensorConnection } = dependencies;
+  const { rideHistory, rideRecorder, riderProfile, sensorConnection } = dependencies;
 
   return {
     async eraseAllData() {
@@ -34,6 +36,8 @@ export function createDataEraser(dependencies: Dependencies): DataEraser {
         // The pages are already overwritten, so only the file's size remains.
         logger.logError('Failed to compact the erased database', error);
       }
+      // A ride can start during the awaits above, and cannot run without a profile.
+      rideRecorder.discardRide();
       sensorConnection.forgetSensor();
       rideHistory.invalidateQueries();
       riderProfile.reloadProfile();

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../domain/emitter';
 import { RIDE_STATUS_DISPLAYS, type RideStatus } from '../domain/rideStatus';
 import type { Ports, WatchPorts } from '../ports/Ports';
+import type { CuePlayer } from './cuePlayer';
 import type { RideRecorder } from './ride/rideRecorder';
 import type { SensorConnection } from './sensorConnection';
 
@@ -14,13 +15,14 @@ export interface WatchWorkout {
 }
 
 type Dependencies = Pick<Ports, 'clock'> & {
+  cuePlayer: CuePlayer;
   rideRecorder: RideRecorder;
   sensorConnection: SensorConnection;
   watch: WatchPorts;
 };
 
 export function createWatchWorkout(dependencies: Dependencies): WatchWorkout {
-  const { clock, rideRecorder, sensorConnection } = dependencies;
+  const { clock, cuePlayer, rideRecorder, sensorConnection } = dependencies;
   const { connection } = dependencies.watch;
   /** Null unless a ride is using the workout. */
   let subscriptions: Unsubscribe[] | null = null;
@@ -47,7 +49,7 @@ export function createWatchWorkout(dependencies: Dependencies): WatchWorkout {
     subscriptions = [
       // The snapshot does not change during a pause, so the repetition needs its own tick.
       clock.subscribeToTicks(sendStatusIfDue),
-      rideRecorder.subscribeToCues(connection.sendCue),
+      cuePlayer.subscribeToVibrations(connection.sendCue),
     ];
     connection.startWorkout();
   }

@@ -1,7 +1,6 @@
 import { createActor } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 import type { ActiveRide } from '../../domain/activeRide';
-import type { CueTone } from '../../domain/cue';
 import { createEmitter, type Unsubscribe } from '../../domain/emitter';
 import { createNewRide } from '../../domain/recording/newRide';
 import { MAX_NOTE_LENGTH, normalizeNote } from '../../domain/ride';
@@ -34,8 +33,6 @@ export interface RideRecorder {
   /** Throws and keeps the ride when the write fails, as does `discardRide`. */
   saveRide(noteText: string): void;
   discardRide(): void;
-  /** Emits each cue that vibrates. */
-  subscribeToCues(listener: (tone: CueTone) => void): Unsubscribe;
   subscribeToSavedRides(listener: () => void): Unsubscribe;
 }
 
@@ -118,7 +115,6 @@ export function createRideRecorder(dependencies: Dependencies): RideRecorder {
 
   return {
     store,
-    subscribeToCues: cuePlayer.subscribeToVibrations,
     subscribeToSavedRides: savedRides.subscribe,
 
     startRide() {
@@ -160,6 +156,7 @@ export function createRideRecorder(dependencies: Dependencies): RideRecorder {
 
     setMuted(value) {
       isMuted = value;
+      if (isMuted) cuePlayer.dropQueuedCues();
       session?.refreshSnapshot();
     },
 

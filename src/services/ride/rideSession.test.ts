@@ -94,10 +94,10 @@ describe('settings', () => {
     expect(ride.listCues()).toEqual([[6, 'warmUp']]);
   });
 
-  test("emits only 'upperLimit' to cue listeners while muted", async () => {
+  test("emits only 'upperLimit' to vibration listeners while muted", async () => {
     const ride = await startTestRide({ profile: { upperLimitBpm: 135 } });
     const tones = [];
-    ride.recorder.subscribeToCues((tone) => tones.push(tone));
+    ride.services.cuePlayer.subscribeToVibrations((tone) => tones.push(tone));
 
     ride.recorder.setMuted(true);
     await ride.sendBpm(130, 10);
@@ -115,6 +115,34 @@ describe('settings', () => {
     await sendBpm(130, 10);
 
     expect(device.audioOutput.playedCues[1].text).toContain('pedal assist');
+  });
+});
+
+describe.each([
+  { action: 'a pause', silenceCues: (recorder) => recorder.pauseRide(), expectedKinds: ['paused'] },
+  { action: 'muting', silenceCues: (recorder) => recorder.setMuted(true), expectedKinds: [] },
+])('$action', ({ silenceCues, expectedKinds }) => {
+  /** Queues the cue for `bpm` behind a 'warmUp' cue that ends only after `silenceCues`. */
+  async function listCuesAfterSilencing(bpm) {
+    const ride = await startTestRide({ profile: { upperLimitBpm: 135 } });
+    let finishPlayback;
+    const playback = new Promise((resolve) => (finishPlayback = resolve));
+    jest.spyOn(ride.device.audioOutput, 'playCue').mockReturnValueOnce(playback);
+    await ride.sendBpm(70, 6);
+    await ride.sendBpm(bpm, 6);
+
+    silenceCues(ride.recorder);
+    finishPlayback();
+    await ride.device.advanceTime(0);
+    return ride.listCues().map(([, kind]) => kind);
+  }
+
+  test("drops a queued 'high' cue", async () => {
+    expect(await listCuesAfterSilencing(130)).toEqual(expectedKinds);
+  });
+
+  test("keeps a queued 'upperLimit' cue", async () => {
+    expect(await listCuesAfterSilencing(140)).toEqual(['upperLimit', ...expectedKinds]);
   });
 });
 

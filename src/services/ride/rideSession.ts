@@ -137,6 +137,7 @@ export function createRideSession(
 
     pauseSession() {
       coach.startPause();
+      cuePlayer.dropQueuedCues();
       backgroundSession.cancelSignalLostFallback();
       unsavedRide.flushSamples('recording');
       refreshSnapshot();
