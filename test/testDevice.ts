@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
 import { createFakeBackupStorage, type FakeBackupStorage } from '../dev/fakes/backupStorage';
 import { createFakePorts, type FakePorts } from '../dev/fakes/ports';
@@ -12,6 +11,7 @@ import type { Profile } from '../src/domain/profile';
 import type { Ride } from '../src/domain/ride';
 import type { SensorIdentity } from '../src/domain/sensor';
 import { buildProfile, TEST_EPOCH_MS, TEST_STRAP } from './builders';
+import { emitTicks } from './stubs/time';
 
 /** The fake ports and the database of one phone. Pass it to `createServices` or `renderApp`. */
 export interface TestDevice extends FakePorts, SqlJsDatabase {
@@ -47,14 +47,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
     ...appDatabase,
     backupStorage: createFakeBackupStorage({ sqlJs, appDatabase, fileSharing: ports.fileSharing }),
     rideRepository: createRideRepository(appDatabase.database),
-
-    async advanceTime(durationSec) {
-      await flushPromises();
-      for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
-        ports.clock.emitTick();
-        await flushPromises();
-      }
-    },
+    advanceTime: (durationSec) => emitTicks(ports.clock, durationSec),
 
     setDiskFull(isFull) {
       appDatabase.client.run(`PRAGMA query_only = ${isFull}`);

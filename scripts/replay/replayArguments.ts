@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
+import { PERSONAL_RANGE_LIMITS } from '../../src/domain/personalRange';
 import type { Profile } from '../../src/domain/profile';
-import { isValidBpm } from '../../src/domain/sensor';
 import type { BpmRange } from '../../src/domain/zones';
 
 export interface ReplayArguments {
@@ -13,8 +13,11 @@ function parseTargetBand(target: string): BpmRange {
   const match = /^\s*(\d+)\s*[-–]\s*(\d+)\s*$/.exec(target);
   const lowBpm = Number(match?.[1]);
   const highBpm = Number(match?.[2]);
-  if (isValidBpm(lowBpm) && isValidBpm(highBpm) && lowBpm < highBpm) return { lowBpm, highBpm };
-  throw new Error(`--target must be two increasing heart rates like 124-141, received "${target}"`);
+  const { lowBpm: minBpm, highBpm: maxBpm } = PERSONAL_RANGE_LIMITS;
+  if (minBpm <= lowBpm && lowBpm < highBpm && highBpm <= maxBpm) return { lowBpm, highBpm };
+  throw new Error(
+    `--target must be two increasing heart rates from ${minBpm} to ${maxBpm}, received "${target}"`,
+  );
 }
 
 export function parseReplayArguments(args: string[]): ReplayArguments {

@@ -1,12 +1,11 @@
 import type { CueKind } from '../../src/domain/cue';
+import { createPersonalTarget } from '../../src/domain/personalRange';
 import type { Ride } from '../../src/domain/ride';
-import { ZONES, type BpmRange, type ZoneBand } from '../../src/domain/zones';
 import { createConfiguredDevice } from '../../test/testDevice';
 import { launchServices } from '../../test/testRide';
 import type { ReplayArguments } from './replayArguments';
 import type { TraceRow } from './trace';
 
-const TARGET_ZONE = 2;
 const REPORTED_CUE_KINDS: CueKind[] = [
   'low',
   'high',
@@ -21,22 +20,13 @@ interface ReplayResult extends Pick<Ride, 'distanceM' | 'avgHr' | 'maxHr' | 'sec
   cues: { tSec: number; kind: CueKind }[];
 }
 
-/** The other bands affect no result, so each is as wide as the target. */
-function createZoneBands({ lowBpm, highBpm }: BpmRange): ZoneBand[] {
-  return ZONES.map((zone) => {
-    const offsetBpm = (zone - TARGET_ZONE) * (highBpm - lowBpm);
-    return { zone, lowBpm: lowBpm + offsetBpm, highBpm: highBpm + offsetBpm };
-  });
-}
-
-/** Rides `rows` through the real services and database, and reads the saved ride back. */
+/** Runs `rows` through the real services and database, and reads the saved ride back. */
 export async function replayTrace(
   rows: TraceRow[],
   { targetBand, cueFrequency }: Omit<ReplayArguments, 'tracePath'>,
 ): Promise<ReplayResult> {
-  const customZoneBands = createZoneBands(targetBand);
   const device = await createConfiguredDevice({
-    profile: { zoneMethod: 'custom', customZoneBands, targetZone: TARGET_ZONE, cueFrequency },
+    profile: { ...createPersonalTarget(targetBand, 'doctor'), cueFrequency },
   });
   const { clock, locationSource } = device;
   const { recorder, sendBpm, listCues } = launchServices(device);

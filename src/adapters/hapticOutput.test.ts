@@ -3,7 +3,7 @@ import { createAndroidHapticOutput, createIosHapticOutput } from './hapticOutput
 
 const TONES = ['low', 'high', 'inZone', 'upperLimit', 'signalLost', 'goalMet', 'notice'];
 
-/** As on iOS, `vibrate` does nothing until the running pattern is cancelled. */
+/** As on iOS, `vibrate` does nothing until the running pattern is canceled. */
 function createVibrationStub() {
   const patterns = [];
   let isVibrating = false;

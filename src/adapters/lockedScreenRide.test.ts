@@ -1,8 +1,9 @@
 import packageLock from '../../package-lock.json';
+import { TEST_EPOCH_MS } from '../../test/builders';
 import { createBleClientStub } from '../../test/stubs/blePlx';
 import { createAndroidRideSupportStub } from '../../test/stubs/rideSupport';
 import { flushPromises } from '../../test/stubs/time';
-import { createConfiguredDevice, TEST_EPOCH_MS } from '../../test/testDevice';
+import { createConfiguredDevice } from '../../test/testDevice';
 import { hrSamples } from '../database/schema';
 import { createServices } from '../services/createServices';
 import { createAndroidBluetoothPermission } from './bluetooth/bluetoothPermission';
@@ -51,18 +52,18 @@ async function startLockedRide() {
     advanceRide,
     client,
     countStoredSamples: () => device.database.select().from(hrSamples).all().length,
-    getCueKinds: () => device.audioOutput.playedCues.map(({ kind }) => kind),
+    listCueKinds: () => device.audioOutput.playedCues.map(({ kind }) => kind),
   };
 }
 
 // Timers stopped on Samsung despite a headless task: https://github.com/react/react-native/issues/56324
 describe('without JavaScript timers', () => {
   test('plays the signal-lost cue after 10 s without a sample', async () => {
-    const { advanceRide, getCueKinds } = await startLockedRide();
+    const { advanceRide, listCueKinds } = await startLockedRide();
 
     await advanceRide(10);
 
-    expect(getCueKinds()).toEqual(['signalLost']);
+    expect(listCueKinds()).toEqual(['signalLost']);
   });
 
   test('retries 5 s after a failed reconnection', async () => {
@@ -86,14 +87,14 @@ describe('without JavaScript timers', () => {
   });
 
   test('restores the signal after Bluetooth is switched off and on', async () => {
-    const { advanceRide, client, getCueKinds } = await startLockedRide();
+    const { advanceRide, client, listCueKinds } = await startLockedRide();
 
     client.setState('PoweredOff');
     await advanceRide(20);
     client.setState('PoweredOn');
     await advanceRide(6, IN_ZONE_PACKET);
 
-    expect(getCueKinds()).toEqual(['signalLost', 'signalRestored']);
+    expect(listCueKinds()).toEqual(['signalLost', 'signalRestored']);
   });
 });
 
@@ -118,9 +119,9 @@ test.each([
   ['0 bpm', [0x00, 0x00]],
   ['90 bpm without skin contact', [0x04, 0x5a]],
 ])('plays the signal-lost cue and no low cue after 10 s of %s', async (_description, packet) => {
-  const { advanceRide, getCueKinds } = await startLockedRide();
+  const { advanceRide, listCueKinds } = await startLockedRide();
 
   await advanceRide(10, packet);
 
-  expect(getCueKinds()).toEqual(['signalLost']);
+  expect(listCueKinds()).toEqual(['signalLost']);
 });

@@ -17,7 +17,7 @@ export interface RideSnapshot {
   secToGoal: number;
   speedMps: number | null;
   distanceM: number | null;
-  /** Null until the first check has answered. */
+  /** Null until the first access check has settled. */
   locationAccess: LocationAccess | null;
   isMuted: boolean;
   /** The last write failed. Its samples are kept, and the write is retried. */

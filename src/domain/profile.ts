@@ -55,6 +55,9 @@ export const PROFILE_DEFAULTS: Omit<Profile, 'id' | 'birthYear' | 'units' | 'dis
     healthSaveOn: false,
   };
 
+export const MIN_AGE = 18;
+export const MAX_HR_OVERRIDE_LIMITS: BpmRange = { lowBpm: 100, highBpm: 220 };
+
 /** Regions whose road signs are in miles. */
 const MILE_REGION_CODES = ['US', 'GB', 'GG', 'IM', 'JE', 'AS', 'GU', 'MP', 'PR', 'VI', 'LR', 'MM'];
 const RESTING_HR_MARGIN_BPM = 10;

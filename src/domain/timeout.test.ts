@@ -34,10 +34,17 @@ describe('setTickTimeout', () => {
 describe('applyTimeout', () => {
   const OPTIONS = { timeoutMs: 3000, operation: 'Write' };
 
-  test('resolves to the result of the promise and unsubscribes from ticks', async () => {
+  test('resolves to the result of the promise', async () => {
     const clock = createTestClock();
 
     expect(await applyTimeout(Promise.resolve(7), { ...OPTIONS, clock })).toBe(7);
+  });
+
+  test('unsubscribes from ticks when the promise settles', async () => {
+    const clock = createTestClock();
+
+    await applyTimeout(Promise.resolve(7), { ...OPTIONS, clock });
+
     expect(clock.getTickListenerCount()).toBe(0);
   });
 

@@ -5,7 +5,7 @@ import type { Ports } from '../ports/Ports';
 import type { ReadonlyStore } from './store';
 
 export interface Calendar {
-  /** Today's date for screens. It follows midnight only in the foreground. */
+  /** Today's date for screens. It updates only in the foreground. */
   store: ReadonlyStore<LocalDate>;
   getToday(): LocalDate;
 }

@@ -95,7 +95,7 @@ describe('queue', () => {
     expect(player.device.audioOutput.playCue).toHaveBeenCalledTimes(1);
   });
 
-  test('vibrates while the speech engine does not answer', async () => {
+  test('vibrates while the speech engine is unresponsive', async () => {
     const player = await createTestPlayer();
     player.device.audioOutput.playCue = () => new Promise(() => {});
 
@@ -140,12 +140,19 @@ describe('failure', () => {
 });
 
 describe('previewCue', () => {
-  test('plays and vibrates the cue', async () => {
+  test('speaks the cue without pedal-assist advice', async () => {
     const { device, previewCue } = await createTestPlayer();
 
     await previewCue('high');
 
     expect(device.audioOutput.playedCues).toMatchObject([{ text: 'Heart rate high — ease off' }]);
+  });
+
+  test('vibrates the pattern of the cue', async () => {
+    const { device, previewCue } = await createTestPlayer();
+
+    await previewCue('high');
+
     expect(device.hapticOutput.playedPatterns).toEqual(['high']);
   });
 

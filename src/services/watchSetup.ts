@@ -22,7 +22,7 @@ export interface WatchSetupState {
 export interface WatchSetup {
   store: ReadonlyStore<WatchSetupState>;
   /**
-   * Follows the watch, whose first message makes it the preferred sensor. Unsubscribing stops the
+   * Polls the watch, whose first message makes it the preferred sensor. Unsubscribing stops the
    * watch's workout unless a ride is using it.
    */
   startSetup(): Unsubscribe;

@@ -25,7 +25,7 @@ describe.each([
     expectedMessage: /^Allow location/,
   },
 ])('after $fault during a ride', ({ injectFault, expectedMessage }) => {
-  async function rideHighAfterFault() {
+  async function sendHighBpmAfterFault() {
     const app = await renderRide();
     await app.sendBpm(108, 20);
     injectFault(app.device);
@@ -34,13 +34,13 @@ describe.each([
   }
 
   test('tells the rider', async () => {
-    await rideHighAfterFault();
+    await sendHighBpmAfterFault();
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
   test('keeps coaching', async () => {
-    expect(listCueKinds(await rideHighAfterFault())).toEqual(['high']);
+    expect(listCueKinds(await sendHighBpmAfterFault())).toEqual(['high']);
   });
 });
 

@@ -28,9 +28,9 @@ export function createNotificationsStub(clock) {
     dismissAllNotificationsAsync: async () => deleteRequests(isDelivered),
     cancelAllScheduledNotificationsAsync: async () =>
       deleteRequests((request) => !isDelivered(request)),
-    cancelScheduledNotificationAsync: async (cancelledIdentifier) =>
+    cancelScheduledNotificationAsync: async (canceledIdentifier) =>
       deleteRequests(
-        (request, identifier) => identifier === cancelledIdentifier && !isDelivered(request),
+        (request, identifier) => identifier === canceledIdentifier && !isDelivered(request),
       ),
 
     async scheduleNotificationAsync({ identifier = randomUUID(), content, trigger }) {

@@ -1,19 +1,19 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { createFakeClock } from '../../dev/fakes/clock';
+import { createFakeClock, type FakeClock } from '../../dev/fakes/clock';
+import { TEST_EPOCH_MS } from '../builders';
 
 export { flushPromises };
 
+/** Emits one tick per second, and lets pending promises settle around each. */
+export async function emitTicks(clock: FakeClock, durationSec: number) {
+  await flushPromises();
+  for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
+    clock.emitTick();
+    await flushPromises();
+  }
+}
+
 export function createTestClock() {
-  const clock = createFakeClock({ epochMs: Date.parse('2027-05-13T09:00:00Z'), utcOffsetMin: 0 });
-  return {
-    ...clock,
-    /** Emits one tick per second, and lets pending promises settle around each. */
-    async advanceTime(durationSec) {
-      await flushPromises();
-      for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
-        clock.emitTick();
-        await flushPromises();
-      }
-    },
-  };
+  const clock = createFakeClock({ epochMs: TEST_EPOCH_MS, utcOffsetMin: 0 });
+  return { ...clock, advanceTime: (durationSec: number) => emitTicks(clock, durationSec) };
 }

@@ -79,7 +79,7 @@ describe('the signal-lost notification', () => {
     ['cancelSignalLostFallback', undefined],
     ['stopSession', undefined],
     ['startSession', { hasLocationUpdates: true }],
-  ])('is cancelled by %s directly after a sample', async (methodName, options) => {
+  ])('is canceled by %s directly after a sample', async (methodName, options) => {
     const { getTitlesAfter, session } = await startFixture();
     session.extendSession();
 

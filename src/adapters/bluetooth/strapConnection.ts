@@ -93,7 +93,7 @@ export function createStrapConnection(
       if (phase === 'receiving') return;
       reportDisconnection(new Error(`No notification within ${FIRST_NOTIFICATION_TIMEOUT_MS} ms`));
     });
-    // Registered only now, because Android also emits this event for a cancelled earlier attempt.
+    // Registered only now, because Android also emits this event for a canceled earlier attempt.
     subscriptions.push(
       { remove: cancelTimeout },
       client.onDeviceDisconnected(sensorId, reportDisconnection),

@@ -103,7 +103,9 @@ export function createStrapScanner(dependencies: Dependencies): StrapScanner {
       const delayMs = lastStartMs + minScanIntervalMs - clock.getMonotonicMs();
       if (delayMs > 0) {
         cancelDelayedStart = setTickTimeout(clock, delayMs, () => void runScan(scan));
-      } else void runScan(scan);
+      } else {
+        void runScan(scan);
+      }
 
       return () => stopScan(scan);
     },

@@ -88,12 +88,19 @@ describe('pickFile', () => {
     expect(await storage.pickFile()).toBeNull();
   });
 
-  test('reports the size of a 3 GB file without copying it', async () => {
-    const { getDocumentAsync, listFileUris, pickContent } = await createFixture();
+  test('reports the size of a 3 GB file', async () => {
+    const { pickContent } = await createFixture();
 
     const file = await pickContent('content', 3e9);
 
     expect(file).toEqual({ uri: ANDROID_URI, name: 'rides.backup', sizeBytes: 3e9 });
+  });
+
+  test('does not copy the file', async () => {
+    const { getDocumentAsync, listFileUris, pickContent } = await createFixture();
+
+    await pickContent('content', 3e9);
+
     expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false });
     expect(listFileUris()).toEqual([ANDROID_URI]);
   });

@@ -1,5 +1,6 @@
 import type * as DocumentPicker from 'expo-document-picker';
 import type { File } from 'expo-file-system';
+import { SQLITE_HEADER_BYTES } from '../../domain/backup/backupFile';
 import type { BackupStorage } from '../../ports/BackupStorage';
 import type { Ports } from '../../ports/Ports';
 import {
@@ -12,7 +13,6 @@ import {
 import { createDrizzleDatabase, openAppConnection, type SqliteClient } from './connection';
 
 const COPY_FILE_NAME = 'restore.db';
-const SQLITE_HEADER_BYTES = 100;
 
 interface Dependencies extends Pick<Ports, 'createUuid'> {
   documentPicker: Pick<typeof DocumentPicker, 'getDocumentAsync'>;

@@ -11,7 +11,7 @@ const APPLICATION_ID = 0x45424852;
 
 // The layout of SQLite's database header. Its integers are big-endian.
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
-const HEADER_SIZE_BYTES = 100;
+export const SQLITE_HEADER_BYTES = 100;
 const PAGE_SIZE_OFFSET = 16;
 const PAGE_COUNT_OFFSET = 28;
 const APPLICATION_ID_OFFSET = 68;
@@ -25,7 +25,7 @@ export function findHeaderProblem(header: Uint8Array, sizeBytes: number): Backup
   if (sizeBytes === 0) return 'empty';
   const signature = String.fromCharCode(...header.subarray(0, SQLITE_SIGNATURE.length));
   if (!SQLITE_SIGNATURE.startsWith(signature)) return 'foreign';
-  if (sizeBytes < HEADER_SIZE_BYTES) return 'truncated';
+  if (sizeBytes < SQLITE_HEADER_BYTES) return 'truncated';
 
   const fields = new DataView(header.buffer, header.byteOffset);
   if (fields.getUint32(APPLICATION_ID_OFFSET) !== APPLICATION_ID) return 'foreign';

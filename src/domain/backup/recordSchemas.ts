@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import type { LocalDate } from '../localDate';
-import { calculateAge, isUpperLimitUnderTarget, type Profile } from '../profile';
+import {
+  calculateAge,
+  isUpperLimitUnderTarget,
+  MAX_HR_OVERRIDE_LIMITS,
+  MIN_AGE,
+  type Profile,
+} from '../profile';
 import { MAX_DAILY_GOAL_MIN, MIN_DAILY_GOAL_MIN } from '../profileForms/goalForm';
 import { MAX_NOTE_LENGTH, ZONE_STATES, type Ride, type RideSamples } from '../ride';
 import { isValidBpm } from '../sensor';
@@ -10,7 +16,6 @@ import { ZONES } from '../zones';
 const MAX_RIDE_SEC = 10 * 365 * 24 * 3600;
 const MAX_EPOCH_MS = Date.UTC(2200, 0);
 const MAX_UTC_OFFSET_MIN = 18 * 60;
-const MIN_AGE = 18;
 /** Above the form's limit, because a saved profile keeps aging. */
 const MAX_AGE = 120;
 
@@ -87,7 +92,11 @@ const profileSchema: z.ZodType<Profile> = z
     id: z.string(),
     birthYear: z.int(),
     restingHr: bpmSchema.nullable(),
-    maxHrOverride: z.int().min(100).max(220).nullable(),
+    maxHrOverride: z
+      .int()
+      .min(MAX_HR_OVERRIDE_LIMITS.lowBpm)
+      .max(MAX_HR_OVERRIDE_LIMITS.highBpm)
+      .nullable(),
     takesHrMedication: z.boolean(),
     zoneMethod: z.enum(['age', 'custom']),
     customZoneBands: zoneBandsSchema.nullable(),

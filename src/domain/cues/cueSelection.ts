@@ -44,7 +44,7 @@ function startEpisode(zoneState: ZoneState, startMs: number, followsCuedEpisode:
   return { zoneState, startMs, cueCount: 0, lastCue: null, followsCuedEpisode };
 }
 
-/** What already holds in `conditions` is not announced. */
+/** A pause or a met goal in the initial `conditions` is not announced. */
 export function createCueState(conditions: RideConditions): CueState {
   return {
     episode: startEpisode('none', conditions.nowMs, false),

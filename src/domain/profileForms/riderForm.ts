@@ -4,13 +4,14 @@ import { parseLocalDate, type LocalDate } from '../localDate';
 import {
   getProfileTargetBand,
   isUpperLimitUnderTarget,
+  MAX_HR_OVERRIDE_LIMITS,
+  MIN_AGE,
   type Profile,
   type RiderSettings,
   type TargetSettings,
 } from '../profile';
 import { createOptionalBpmSchema, parseTypedNumber, toInputText } from './numberInput';
 
-const MIN_AGE = 18;
 const MAX_AGE = 100;
 const FOUR_DIGITS_MESSAGE = 'Enter the year as four digits, like 1962.';
 
@@ -73,7 +74,7 @@ export function createRiderSchema(
     .object({
       birthYear: createBirthYearSchema(today),
       restingHr: createOptionalBpmSchema({ lowBpm: 30, highBpm: 120 }),
-      maxHrOverride: createOptionalBpmSchema({ lowBpm: 100, highBpm: 220 }),
+      maxHrOverride: createOptionalBpmSchema(MAX_HR_OVERRIDE_LIMITS),
       takesHrMedication: z.boolean(),
     })
     .transform((rider, context) => {

@@ -40,7 +40,7 @@ export function describeCurrentWeek(week: ProgramWeek, today: LocalDate): string
   return `${formatCount(remainingRideCount, 'ride')} to go, with ${remainingDays} left.`;
 }
 
-/** Suggests what the rider really did in the latest weeks with rides. `weeks` must have a ride. */
+/** Uses the mean ride count of the latest weeks with rides. `weeks` must have a ride. */
 export function describeRoutine({ weeks }: ProgramProgress): string {
   const latestWeeks = weeks.filter((week) => week.rides.length > 0).slice(-ROUTINE_WEEK_COUNT);
   const rideCount = Math.round(meanBy(latestWeeks, (week) => week.rides.length));

@@ -50,6 +50,7 @@ describe('calculateProgramProgress', () => {
           expectedNumber > 12 ? 'complete' : expectedNumber,
         );
       }),
+      { seed: 1 },
     );
   });
 

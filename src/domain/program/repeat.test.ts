@@ -75,5 +75,6 @@ test('makes the chosen week current on any day, also after completion', () => {
 
       expect(buildProgramProgress({ today, repeatedWeeks }).currentWeek.plan).toBe(plan);
     }),
+    { seed: 1 },
   );
 });

@@ -8,7 +8,7 @@ import {
 } from '../ride';
 import { findZone, getOffsetFromRange } from '../zones';
 
-/** The longest time that one reading stands for. */
+/** The maximum duration that one reading adds to the totals. */
 export const MAX_SAMPLE_INTERVAL_SEC = 5;
 const SPIKE_THRESHOLD_BPM = 30;
 

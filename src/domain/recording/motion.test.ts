@@ -30,11 +30,11 @@ test('keeps speed 0 during drift at a stop', () => {
   expect(getMotion(fixes).speedMps).toBe(0);
 });
 
-test('ignores the speed of an inaccurate fix and of a jump', () => {
-  const inaccurateFix = buildFix(1, 5, { speedMps: 20, accuracyM: 80 });
-  const jump = buildFix(2, 900, { speedMps: 20 });
-
-  expect(getMotion([buildFix(0, 0), inaccurateFix, jump]).speedMps).toBe(5);
+test.each([
+  ['an inaccurate fix', buildFix(1, 5, { speedMps: 20, accuracyM: 80 })],
+  ['a jump', buildFix(2, 900, { speedMps: 20 })],
+])('ignores the speed of %s', (_description, fix) => {
+  expect(getMotion([buildFix(0, 0), fix]).speedMps).toBe(5);
 });
 
 test.each([

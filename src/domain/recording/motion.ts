@@ -14,7 +14,7 @@ export interface Motion {
   isDescending: boolean;
 }
 
-/** Follows the rider during pauses too. */
+/** Unlike `Recording`, it accepts fixes during pauses too. */
 export interface MotionTracker {
   /** Ignores a fix that is inaccurate, or not later than the previous one. */
   addFix(fix: LocationSample): void;

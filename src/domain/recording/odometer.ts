@@ -59,7 +59,7 @@ export function advanceOdometer(odometer: Odometer | null, fix: LocationSample):
   const step = measureSegment(lastAcceptedFix, fix);
   if (step.speedMps > MAX_SPEED_MPS) {
     const rejectedFixCount = odometer.rejectedFixCount + 1;
-    // A run of jumps means that the accepted fix was the wrong one.
+    // Consecutive jumps indicate that `lastAcceptedFix` is the outlier.
     return rejectedFixCount < MAX_REJECTED_FIX_COUNT
       ? { ...odometer, rejectedFixCount }
       : startOdometer(fix, odometer.distanceM);

@@ -17,7 +17,7 @@ export interface Recording {
   getTotals(nowSec: number): RideTotals;
 }
 
-/** Replays `storedSamples`, so that a recovered ride goes on from the totals that it had. */
+/** Replays `storedSamples`, so that a recovered ride continues from its stored totals. */
 export function createRecording(
   ride: Pick<Ride, 'pauses' | 'zoneBands' | 'targetZoneAtRide'>,
   storedSamples: RideSamples,

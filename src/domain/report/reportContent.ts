@@ -10,6 +10,7 @@ import {
   type Profile,
 } from '../profile';
 import { getRideTargetBand, type Ride } from '../ride';
+import { calculateZoneBands, getZoneBand } from '../zones';
 import { calculateReport, type ReportFigures } from './report';
 
 /** More would not fit on one line of the page. */
@@ -50,9 +51,7 @@ function describeRangeSource(profile: Profile, today: LocalDate): string {
     return CUSTOM_RANGE_SOURCES[profile.customZoneSource ?? 'rider'];
   }
   // At a maximum of 100, the bounds in bpm equal the percentages.
-  const percentages = formatBpmRange(
-    getProfileTargetBand({ ...profile, maxHrOverride: 100 }, today),
-  );
+  const percentages = formatBpmRange(getZoneBand(calculateZoneBands(100), profile.targetZone));
   const maxHrSource =
     profile.maxHrOverride === null
       ? `estimated for age ${calculateAge(profile.birthYear, today)}`
@@ -60,7 +59,7 @@ function describeRangeSource(profile: Profile, today: LocalDate): string {
   return `${percentages}% of a maximum of ${calculateProfileMaxHr(profile, today)} bpm, ${maxHrSource}.`;
 }
 
-/** A ride's minutes in zone count against the range that it was ridden with. */
+/** A ride's minutes in zone refer to its own target band, which can differ from `targetRange`. */
 function describeOtherRanges(rides: Ride[], targetRange: string): string | null {
   const bands = rides.map(getRideTargetBand).filter((band) => formatBpmRange(band) !== targetRange);
   const ranges = uniq(sortBy(bands, (band) => band.lowBpm).map(formatBpmRange));

@@ -85,7 +85,7 @@ describe('hysteresis', () => {
     expect(tracker.getState()).toBe('high');
   });
 
-  test('keeps the state after one stray reading before a dropout', () => {
+  test('keeps the state after one outlier before a dropout', () => {
     const tracker = createTestTracker();
     tracker.holdBpm(90, 5);
 

@@ -25,7 +25,7 @@ interface TrackerOptions {
 
 export function createHeartRateTracker(options: TrackerOptions): HeartRateTracker {
   const actor = createActor(zoneMachine, { input: options.targetBand }).start();
-  // Those of the trend window, oldest first. Empty without a signal.
+  // The readings within `TREND_WINDOW_MS`, oldest first. Empty without a signal.
   let readings: { bpm: number; atMs: number }[] = [];
   let signalExpiresAtMs = options.startMs + SIGNAL_TIMEOUT_MS;
 
@@ -54,7 +54,7 @@ export function createHeartRateTracker(options: TrackerOptions): HeartRateTracke
       const { band, limit } = actor.getSnapshot().context;
       const reading = readings.at(-1);
       if (!reading || (band?.hasHeld && limit?.hasHeld)) return;
-      // The age limit keeps one stray reading before a dropout from changing the state.
+      // The age limit keeps one outlier before a dropout from changing the state.
       if (nowMs - reading.atMs < MAX_SAMPLE_INTERVAL_SEC * 1000) {
         sendMeasurement(reading.bpm, nowMs);
       }

@@ -193,7 +193,7 @@ describe('saveNoteDraft', () => {
 });
 
 describe('discardRide', () => {
-  test('deletes a recording ride for good', async () => {
+  test('deletes a recording ride, and no later flush inserts it again', async () => {
     const ride = await startTestRide();
     await ride.sendBpm(108, 15);
 

@@ -82,7 +82,7 @@ describe('release', () => {
     expect(ride.listHeldResources()).toEqual(ALL_RESOURCES);
   });
 
-  test('stops at launch what a killed process left running', async () => {
+  test('releases the resources of a killed process at launch', async () => {
     const device = await createConfiguredDevice();
     await device.locationSource.startUpdates({ onFixes() {}, onError() {} });
     await device.backgroundSession.startSession({ hasLocationUpdates: true });
@@ -93,11 +93,17 @@ describe('release', () => {
     expect(ride.listHeldResources()).toEqual([]);
   });
 
-  test('keeps the sensor connected in the background only until the ride ends', async () => {
-    const { device, recorder, sendBpm } = await startTestRide();
+  test('keeps the sensor connected in the background during the ride', async () => {
+    const { device, sendBpm } = await startTestRide();
     device.appLifecycle.setInForeground(false);
     await sendBpm(108, 1);
     expect(device.strapSource.isConnected()).toBe(true);
+  });
+
+  test('disconnects the sensor when the ride ends in the background', async () => {
+    const { device, recorder, sendBpm } = await startTestRide();
+    device.appLifecycle.setInForeground(false);
+    await sendBpm(108, 1);
 
     recorder.endRide();
 
@@ -173,7 +179,7 @@ describe('background session', () => {
     expect(device.backgroundSession.hasSignalLostFallback).toBe(false);
   });
 
-  test('keeps the fallback cancelled during a pause', async () => {
+  test('keeps the fallback canceled during a pause', async () => {
     const { device, recorder, sendBpm } = await startRideWith(denyLocation);
 
     recorder.pauseRide();

@@ -8,7 +8,7 @@ type ResourceStatus = Pick<RideSnapshot, 'locationAccess' | 'hasBackgroundError'
 /** Location updates, the background session and the wake lock. */
 export interface RideResources {
   acquireResources(onFixes: LocationListener['onFixes']): void;
-  /** Follows any acquisition that is still running. Also stops what a killed process left. */
+  /** Runs after any pending acquisition. Also releases the resources of a killed process. */
   releaseResources(): void;
   getStatus(): ResourceStatus;
 }
@@ -63,7 +63,7 @@ export function createRideResources(dependencies: RideResourceDependencies): Rid
     await backgroundSession.stopSession();
   }
 
-  /** Follows a change of the location permission, and retries what has failed. */
+  /** Applies a change of the location permission, and retries each failed acquisition. */
   function syncResources(): void {
     if (!listener) return;
     enqueueTask(backgroundQueue, 'start location updates', syncLocationUpdates);

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { RideSnapshot } from '../../domain/activeRide';
+import type { Unsubscribe } from '../../domain/emitter';
 import { getRideStatus, type RideConditions } from '../../domain/rideConditions';
 import type { LocationFix } from '../../ports/LocationSource';
 import type { Ports } from '../../ports/Ports';
@@ -16,7 +17,7 @@ const MAX_SNAPSHOT_AGE_MS = 1500;
 
 /** Connects a ride to the device, from Start or Continue until End or Discard. */
 export interface RideSession {
-  /** `currentBpm` is what the sensor was already sending. */
+  /** `currentBpm` is the sensor's latest reading, or null when that is stale. */
   startSession(currentBpm: number | null): void;
   pauseSession(): void;
   resumeSession(): void;
@@ -47,7 +48,7 @@ export function createRideSession(
   const { zoneBands, targetZoneAtRide } = unsavedRide.getRide();
   const dailyGoal = createDailyGoal(dependencies, unsavedRide.getRide());
   const coach = createRideCoach({ unsavedRide, dailyGoal, getProfile, isMuted });
-  let subscriptions: (() => void)[] = [];
+  let subscriptions: Unsubscribe[] = [];
   let lastSnapshot: RideSnapshot | null = null;
   let snapshotExpiresAtMs = 0;
   let isStopped = false;

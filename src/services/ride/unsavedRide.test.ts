@@ -61,14 +61,23 @@ describe('full disk', () => {
     expect(ride.listCues()).toEqual([[6, 'high']]);
   });
 
-  test('stores every buffered sample once a write succeeds', async () => {
+  async function recoverFromFullDisk() {
     const ride = await startRideOnFullDisk();
     await ride.sendBpm(108, 25);
-
     ride.device.setDiskFull(false);
     await ride.sendBpm(108, 5);
+    return ride;
+  }
+
+  test('stores every buffered sample once a write succeeds', async () => {
+    const ride = await recoverFromFullDisk();
 
     expect(countStoredSamples(ride)).toBe(30);
+  });
+
+  test('clears hasStorageError once a write succeeds', async () => {
+    const ride = await recoverFromFullDisk();
+
     expect(ride.getSnapshot().hasStorageError).toBe(false);
   });
 
