@@ -52,3 +52,8 @@ export function formatBpmRange({ lowBpm, highBpm }: BpmRange): string {
 export function formatCount(count: number, noun: string): string {
   return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
 }
+
+/** Returns `1 minute` or `2 minutes`, rounded down. */
+export function formatWholeMinutes(durationSec: number): string {
+  return formatCount(toWholeMinutes(durationSec), 'minute');
+}

@@ -1,5 +1,5 @@
 import type { Cue, CueKind, CueTone } from '../cue';
-import { formatCount, toWholeMinutes } from '../format';
+import { formatWholeMinutes } from '../format';
 import type { Profile } from '../profile';
 
 export const CUE_TONES: Record<CueKind, CueTone> = {
@@ -38,7 +38,7 @@ const ASSIST_ADVICE: Partial<Record<CueKind, string>> = {
 
 export function getCueText({ kind, bpm, secInTarget }: Cue, includesAdvice: boolean): string {
   if (kind === 'update') {
-    const timeInZone = `${formatCount(toWholeMinutes(secInTarget), 'minute')} in zone`;
+    const timeInZone = `${formatWholeMinutes(secInTarget)} in zone`;
     return bpm === null ? timeInZone : `Heart rate ${bpm}. ${timeInZone}`;
   }
   const advice = ASSIST_ADVICE[kind];
