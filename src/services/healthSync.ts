@@ -111,7 +111,13 @@ export function createHealthSync(dependencies: Dependencies): HealthSync {
     async resendRide(rideId) {
       // The write itself reports a denial.
       await healthStore.requestPermission();
-      rideHistory.updateRide(rideId, { healthSyncState: 'pending', healthSyncError: null });
+      const attemptCount = rideRepository.findRide(rideId)?.healthSyncAttemptCount ?? 0;
+      rideHistory.updateRide(rideId, {
+        healthSyncState: 'pending',
+        healthSyncError: null,
+        // Never a first attempt: a restored ride may have been written after its backup was made.
+        healthSyncAttemptCount: Math.max(1, attemptCount),
+      });
       scheduleSync();
     },
   };

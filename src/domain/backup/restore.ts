@@ -32,10 +32,7 @@ export type RestoreState =
 
 /** The next launch would write a 'pending' ride to the health store. */
 export function cancelPendingHealthSync(ride: Ride): Ride {
-  if (ride.healthSyncState !== 'pending') return ride;
-  // The write may have happened after the backup, and only a repeated attempt replaces that copy.
-  const healthSyncAttemptCount = Math.max(1, ride.healthSyncAttemptCount);
-  return { ...ride, healthSyncState: 'off', healthSyncAttemptCount };
+  return ride.healthSyncState === 'pending' ? { ...ride, healthSyncState: 'off' } : ride;
 }
 
 /** Health permission belongs to a phone, so the phone's own `healthSaveOn` is kept. */

@@ -156,18 +156,19 @@ describe("a 'pending' ride", () => {
 
     expect(restartedDevice.healthStore.savedWorkouts).toEqual([]);
   });
+});
 
-  test('is not duplicated by a re-send when it was written after the backup', async () => {
+test.each(['pending', 'off'])(
+  "re-sends a ride that was '%s' in the backup without duplicating a later write",
+  async (healthSyncState) => {
+    const ride = buildRide({ healthSyncState });
     const device = await createConfiguredDevice({ profile: { healthSaveOn: true } });
-    device.healthStore.savedWorkouts = [{ rideId: PENDING_RIDE.id }];
-    const { healthSync } = await restoreBackup(
-      device,
-      await createBackup({ rides: [PENDING_RIDE] }),
-    );
+    device.healthStore.savedWorkouts = [{ rideId: ride.id }];
+    const { healthSync } = await restoreBackup(device, await createBackup({ rides: [ride] }));
 
-    await healthSync.resendRide(PENDING_RIDE.id);
+    await healthSync.resendRide(ride.id);
     await device.advanceTime(1);
 
     expect(device.healthStore.savedWorkouts).toMatchObject([{ distanceM: 9000 }]);
-  });
-});
+  },
+);
