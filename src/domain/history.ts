@@ -10,7 +10,7 @@ import {
 import type { Ride, RideTotals } from './ride';
 import { ZONES, type Zone } from './zones';
 
-/** The time that one bar or point of a chart stands for. */
+/** The duration that one bar or point of a chart aggregates. */
 export type HistoryInterval = 'day' | 'week';
 
 /** A period is what one chart shows: the 7 days of a week, or 8 weeks. */

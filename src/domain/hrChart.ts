@@ -18,7 +18,7 @@ export function getChartBucketSec(ride: Ride): number {
 
 function hasGapBetween(ride: Ride, previous: HrPoint, next: HrPoint): boolean {
   const bucketSec = getChartBucketSec(ride);
-  // Within one bucket, the samples between two points may only have been left out.
+  // Within one bucket, downsampling may have omitted samples between the two points.
   const areConsecutiveSamples = Math.floor(previous.t / bucketSec) < Math.floor(next.t / bucketSec);
   if (areConsecutiveSamples && next.t - previous.t > SIGNAL_TIMEOUT_SEC) return true;
   return ride.pauses.some((pause) => pause.startSec < next.t && pause.endSec > previous.t);

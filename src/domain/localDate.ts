@@ -34,6 +34,11 @@ export function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
+/** Returns `YYYYMMDD`, for file names. */
+export function formatCompactDate(date: LocalDate): string {
+  return date.replaceAll('-', '');
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }

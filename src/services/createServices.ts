@@ -10,6 +10,7 @@ import { createBackupRestore, type BackupRestore } from './backup/backupRestore'
 import { createCalendar, type Calendar } from './calendar';
 import { createCuePlayer, type CuePlayer } from './cuePlayer';
 import { createDataEraser, type DataEraser } from './dataEraser';
+import { createFileExport } from './fileExport';
 import { createHealthSync, type HealthSync } from './healthSync';
 import { createReportExport, type ReportExport } from './reportExport';
 import { createRideRecorder, type RideRecorder } from './ride/rideRecorder';
@@ -58,6 +59,7 @@ export function createServices(dependencies: Dependencies): Services {
     calendar,
     dateFormatter,
     deviceEventRepository: createDeviceEventRepository(database),
+    fileExport: createFileExport(dependencies),
     profileRepository: createProfileRepository(database),
     rideRepository: createRideRepository(database),
     sensorRepository: createSensorRepository(database),

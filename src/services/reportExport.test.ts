@@ -1,12 +1,9 @@
 import { buildTestReport } from '../../test/reportBuilders';
 import { createTestDevice, type TestDevice } from '../../test/testDevice';
-import { createCalendar } from './calendar';
-import { createReportExport } from './reportExport';
+import { createServices } from './createServices';
 
 function shareReport(device: TestDevice) {
-  return createReportExport({ ...device, calendar: createCalendar(device) }).shareReport(
-    buildTestReport(),
-  );
+  return createServices(device).reportExport.shareReport(buildTestReport());
 }
 
 test("shares a PDF named after today's date", async () => {

@@ -6,6 +6,7 @@ import type { Ride } from '../domain/ride';
 import type { FileFormat } from '../ports/FileSharing';
 import type { Ports } from '../ports/Ports';
 import type { Calendar } from './calendar';
+import type { FileExport } from './fileExport';
 
 /** Each method resolves when the share sheet closes, and rejects when it cannot write or share. */
 export interface RideExport {
@@ -16,12 +17,14 @@ export interface RideExport {
 
 type Dependencies = Pick<Ports, 'clock' | 'fileSharing'> & {
   calendar: Calendar;
+  fileExport: FileExport;
   rideRepository: RideRepository;
 };
 
 export function createRideExport({
   calendar,
   clock,
+  fileExport,
   fileSharing,
   rideRepository,
 }: Dependencies): RideExport {
@@ -32,8 +35,11 @@ export function createRideExport({
   ): Promise<void> {
     // Lets the busy state render before a large file blocks the thread.
     await clock.yieldToEventLoop();
-    const uri = await fileSharing.writeTextFile(fileName, buildContent());
-    await fileSharing.shareFile(uri, format);
+    await fileExport.exportFile({
+      fileName,
+      format,
+      writeFile: () => fileSharing.writeTextFile(fileName, buildContent()),
+    });
   }
 
   return {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../localDate';
+import { formatCompactDate, type LocalDate } from '../localDate';
 
 export const MAX_BACKUP_SIZE_BYTES = 2_000_000_000;
 
@@ -17,7 +17,7 @@ const PAGE_COUNT_OFFSET = 28;
 const APPLICATION_ID_OFFSET = 68;
 
 export function getBackupFileName(today: LocalDate): string {
-  return `e-bike-heart-rate-${today.replaceAll('-', '')}.backup`;
+  return `e-bike-heart-rate-${formatCompactDate(today)}.backup`;
 }
 
 /** SQLite reports a truncated and a damaged file alike, so the header is checked before any query. */

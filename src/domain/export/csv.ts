@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import Papa from 'papaparse';
-import type { LocalDate } from '../localDate';
+import { formatCompactDate, type LocalDate } from '../localDate';
 import type { Ride } from '../ride';
 import { getLocalStartTime } from '../rideTimeline';
 
@@ -28,7 +28,7 @@ const COLUMNS: Record<string, (ride: Ride) => string | number | null> = {
 };
 
 export function getCsvFileName(today: LocalDate): string {
-  return `rides-${today.replaceAll('-', '')}.csv`;
+  return `rides-${formatCompactDate(today)}.csv`;
 }
 
 export function buildRidesCsv(rides: Ride[]): string {

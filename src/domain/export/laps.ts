@@ -21,7 +21,7 @@ export interface Lap extends TimeSpan, Pick<Ride, 'avgHr' | 'maxHr'> {
   trackpoints: Trackpoint[];
 }
 
-/** Leaves out the fixes that the odometer rejects. */
+/** Omits the fixes that the odometer rejects. */
 function listPositions(fixes: LocationSample[], startDistanceM: number): Position[] {
   const positions: Position[] = [];
   let odometer: Odometer | null = null;

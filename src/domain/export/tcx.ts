@@ -1,5 +1,6 @@
 import XmlBuilder from 'fast-xml-builder';
 import round from 'lodash/round';
+import { formatCompactDate } from '../localDate';
 import type { Ride, RideSamples } from '../ride';
 import { getLocalStartTime } from '../rideTimeline';
 import { splitIntoLaps, type Lap, type Trackpoint } from './laps';
@@ -50,7 +51,7 @@ function buildLap(ride: Ride, lap: Lap): XmlElement {
 /** Returns `ride-YYYYMMDD-HHMMSS.tcx`, with the local start time. */
 export function getTcxFileName(ride: Ride): string {
   const startTime = getLocalStartTime(ride);
-  return `ride-${ride.localDate.replaceAll('-', '')}-${startTime.replaceAll(':', '')}.tcx`;
+  return `ride-${formatCompactDate(ride.localDate)}-${startTime.replaceAll(':', '')}.tcx`;
 }
 
 export function buildRideTcx(ride: Ride, samples: RideSamples): string {

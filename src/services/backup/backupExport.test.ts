@@ -55,38 +55,3 @@ test('opens no share sheet when isCanceled returns true', async () => {
 
   expect(device.fileSharing.sharedFiles).toEqual([]);
 });
-
-test.each([
-  { elapsedSec: 599, expectedFileCount: 1 },
-  { elapsedSec: 600, expectedFileCount: 0 },
-])(
-  'caches $expectedFileCount files after $elapsedSec s',
-  async ({ elapsedSec, expectedFileCount }) => {
-    const device = await createConfiguredDevice();
-    await shareBackup(device);
-
-    await device.advanceTime(elapsedSec);
-
-    expect(device.fileSharing.cachedFiles.size).toBe(expectedFileCount);
-  },
-);
-
-test('restarts the retention time for a second backup', async () => {
-  const device = await createConfiguredDevice();
-  const backupExport = await shareBackup(device);
-  await device.advanceTime(599);
-
-  await backupExport.shareBackup(() => false);
-  await device.advanceTime(1);
-
-  expect(device.fileSharing.cachedFiles.size).toBe(1);
-});
-
-test('deletes the cached files of an earlier process at launch', async () => {
-  const device = await createConfiguredDevice();
-  await device.backupStorage.writeBackupFile('earlier.backup');
-
-  createServices(device);
-
-  expect(device.fileSharing.cachedFiles.size).toBe(0);
-});

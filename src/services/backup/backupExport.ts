@@ -1,16 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { DeviceEventRepository } from '../../database/deviceEventRepository';
 import { getBackupFileName } from '../../domain/backup/backupFile';
-import type { Unsubscribe } from '../../domain/emitter';
 import type { LocalDate } from '../../domain/localDate';
 import { createTaskQueue } from '../../domain/taskQueue';
 import type { Ports } from '../../ports/Ports';
 import type { Calendar } from '../calendar';
+import type { FileExport } from '../fileExport';
 import type { RiderProfile } from '../riderProfile';
 import type { ReadonlyStore } from '../store';
-
-/** On Android, the receiving app may open the file after the share sheet has closed. */
-const SHARED_FILE_RETENTION_MS = 10 * 60_000;
 
 export interface BackupExport {
   /** The date of the last backup. The share sheet does not report whether the rider saved it. */
@@ -19,19 +16,18 @@ export interface BackupExport {
   shareBackup(isCanceled: () => boolean): Promise<void>;
 }
 
-type Dependencies = Pick<Ports, 'backupStorage' | 'clock' | 'fileSharing' | 'logger'> & {
+type Dependencies = Pick<Ports, 'backupStorage' | 'logger'> & {
   calendar: Calendar;
   deviceEventRepository: DeviceEventRepository;
+  fileExport: FileExport;
   riderProfile: RiderProfile;
 };
 
-/** Also deletes every file that an earlier process left in the cache. */
 export function createBackupExport(dependencies: Dependencies): BackupExport {
-  const { backupStorage, clock, fileSharing, logger } = dependencies;
-  const { calendar, deviceEventRepository, riderProfile } = dependencies;
+  const { backupStorage, logger } = dependencies;
+  const { calendar, deviceEventRepository, fileExport, riderProfile } = dependencies;
   const store = createStore(() => deviceEventRepository.findEventDate('backupShared'));
   const { runTask } = createTaskQueue();
-  let cachedBackup: { uri: string; unsubscribeFromTicks: Unsubscribe } | null = null;
 
   function saveLastBackupDate(date: LocalDate): void {
     store.setState(date);
@@ -43,41 +39,17 @@ export function createBackupExport(dependencies: Dependencies): BackupExport {
     }
   }
 
-  function logDeletionError(error: unknown): void {
-    logger.logError('Failed to delete a cached file', error);
-  }
-
-  async function deleteCachedBackup(): Promise<void> {
-    if (!cachedBackup) return;
-    const { uri, unsubscribeFromTicks } = cachedBackup;
-    cachedBackup = null;
-    unsubscribeFromTicks();
-    await backupStorage.deleteCachedFile(uri).catch(logDeletionError);
-  }
-
-  function scheduleDeletion(uri: string): void {
-    const deleteAtMs = clock.getMonotonicMs() + SHARED_FILE_RETENTION_MS;
-    const unsubscribeFromTicks = clock.subscribeToTicks(() => {
-      if (clock.getMonotonicMs() >= deleteAtMs) void deleteCachedBackup();
-    });
-    cachedBackup = { uri, unsubscribeFromTicks };
-  }
-
   async function shareBackup(isCanceled: () => boolean): Promise<void> {
-    // The earlier backup's timer would otherwise delete the new file of the same name.
-    await deleteCachedBackup();
     const today = calendar.getToday();
-    const uri = await backupStorage.writeBackupFile(getBackupFileName(today));
-    try {
-      if (isCanceled()) return;
-      await fileSharing.shareFile(uri, 'backup');
-      saveLastBackupDate(today);
-    } finally {
-      scheduleDeletion(uri);
-    }
+    const outcome = await fileExport.exportFile({
+      fileName: getBackupFileName(today),
+      format: 'backup',
+      writeFile: backupStorage.writeBackupFile,
+      isCanceled,
+    });
+    if (outcome === 'shared') saveLastBackupDate(today);
   }
 
-  fileSharing.deleteCachedFiles().catch(logDeletionError);
   // The profile is null only after all data was erased.
   riderProfile.store.subscribe((profile) => {
     if (!profile) store.setState(null);
