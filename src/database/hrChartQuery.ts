@@ -5,8 +5,8 @@ import type { Database } from './database';
 import { hrSamples, rides } from './schema';
 
 /**
- * Returns the first, last, lowest and highest sample of each time bucket, ordered by `t`. It leaves
- * out the spikes that `ride.maxHr` ignores, so that the chart's peak equals that figure.
+ * Returns the first, last, lowest and highest sample of each time bucket, ordered by `t`. It omits
+ * the spikes that `ride.maxHr` ignores, so that the chart's peak equals that figure.
  */
 export function listHrChartPoints(database: Database, ride: Ride): HrPoint[] {
   const { t, bpm, rideKey } = hrSamples;

@@ -16,7 +16,7 @@ import type { DateRange, LocalDate } from '../domain/localDate';
 import type { HrSample, LocationSample, Ride } from '../domain/ride';
 import type { Database } from './database';
 import { listHrChartPoints } from './hrChartQuery';
-import { listSampleRows } from './sampleRows';
+import { listSampleRows, type SampleTable } from './sampleRows';
 import { hrSamples, locationSamples, rides } from './schema';
 
 export interface RidePageRequest {
@@ -25,7 +25,7 @@ export interface RidePageRequest {
   pageSize: number;
 }
 
-/** Only `listHrChartPoints`, `listHrSamples` and `listLocationSamples` read sample rows. */
+/** Only the last four methods read sample rows. */
 export interface RideQueries {
   /** Finds a ride of any status. */
   findRide(rideId: string): Ride | null;
@@ -38,6 +38,8 @@ export interface RideQueries {
   /** Newest first. */
   listSavedRidePage(request: RidePageRequest): Ride[];
   listPendingHealthSyncRides(): Ride[];
+  /** The `t` of the latest heart-rate or location sample, or 0 without samples. */
+  getLastSampleSec(rideId: string): number;
   /** At most 800 samples, which include the peaks. */
   listHrChartPoints(ride: Ride): HrPoint[];
   listHrSamples(rideId: string): HrSample[];
@@ -54,11 +56,21 @@ function isSavedInRange(range?: DateRange): SQL | undefined {
   return and(IS_SAVED, range && between(rides.localDate, range.startDate, range.endDate));
 }
 
-// Queries end in `all`, never `get`: drizzle's Expo driver does not reset a statement after `get`,
-// and an unfinished statement blocks VACUUM.
 export function createRideQueries(database: Database): RideQueries {
   function listRidesWhere(condition: SQL): Ride[] {
     return database.select(RIDE_COLUMNS).from(rides).where(condition).all();
+  }
+
+  function getLastSampleSec(table: SampleTable, rideId: string): number {
+    const [lastSample] = database
+      .select({ t: table.t })
+      .from(table)
+      .innerJoin(rides, eq(rides.key, table.rideKey))
+      .where(eq(rides.id, rideId))
+      .orderBy(desc(table.t))
+      .limit(1)
+      .all();
+    return lastSample?.t ?? 0;
   }
 
   return {
@@ -107,6 +119,9 @@ export function createRideQueries(database: Database): RideQueries {
     },
 
     listPendingHealthSyncRides: () => listRidesWhere(eq(rides.healthSyncState, 'pending')),
+
+    getLastSampleSec: (rideId) =>
+      Math.max(getLastSampleSec(hrSamples, rideId), getLastSampleSec(locationSamples, rideId)),
 
     listHrChartPoints: (ride) => listHrChartPoints(database, ride),
 

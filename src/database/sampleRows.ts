@@ -9,7 +9,7 @@ import { rides, type hrSamples, type locationSamples } from './schema';
 
 const MAX_ROWS_PER_STATEMENT = 1000;
 
-type SampleTable = typeof hrSamples | typeof locationSamples;
+export type SampleTable = typeof hrSamples | typeof locationSamples;
 type Sample<Table extends SampleTable> = Omit<Table['$inferSelect'], 'rideKey'>;
 
 /** In table order, without the first column, `rideKey`. */

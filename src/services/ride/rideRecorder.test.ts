@@ -114,7 +114,18 @@ describe('continueRide', () => {
     expect(ride.listCues()).toEqual([[20, 'resumed']]);
   });
 
-  test('refuses 30 minutes after the end', async () => {
+  test('accepts a ride that ended 30 minutes into a pause', async () => {
+    const ride = await startTestRide();
+    ride.recorder.pauseRide();
+    ride.device.clock.skipTime(30 * 60_000);
+    ride.recorder.endRide();
+
+    ride.recorder.continueRide();
+
+    expect(ride.recorder.store.getState().phase).toBe('recording');
+  });
+
+  test('does nothing 30 minutes after the end', async () => {
     const ride = await endTestRide();
     ride.device.clock.skipTime(30 * 60_000);
 

@@ -147,10 +147,30 @@ describe('recovery', () => {
   test.each([
     [true, 1799],
     [false, 1800],
-  ])('sets canContinue to %s %i s after the last flush', async (canContinue, ageSec) => {
+  ])('sets canContinue to %s %i s after the last stored sample', async (canContinue, ageSec) => {
     const { recorder } = await interruptRide({ downtimeSec: ageSec - 9 });
 
     expect(recorder.store.getState()).toMatchObject({ canContinue });
+  });
+
+  test('sets canContinue to false after a kill 30 minutes into a pause', async () => {
+    const ride = await startTestRide();
+    await ride.sendBpm(108, 10);
+    ride.recorder.pauseRide();
+    await ride.sendBpm(108, 1800);
+
+    const { recorder } = await ride.relaunchProcess();
+
+    expect(recorder.store.getState()).toMatchObject({ canContinue: false });
+  });
+
+  test('sets canContinue to true after 30 minutes with only location samples', async () => {
+    const ride = await startTestRide();
+    await ride.sendBpm(null, 1800);
+
+    const { recorder } = await ride.relaunchProcess();
+
+    expect(recorder.store.getState()).toMatchObject({ canContinue: true });
   });
 
   test('continues the totals, with the gap as a pause', async () => {

@@ -20,13 +20,14 @@ export interface UnsavedRide {
   /** Monotonic time from the start of the ride, pauses included. */
   getElapsedMs(): number;
   toElapsedMs(monotonicMs: number): number;
+  /** For 30 minutes after the end, or after the last stored sample of an interrupted ride. */
   canContinue(): boolean;
   startPauseAtLastFlush(): void;
   hasStorageError(): boolean;
   addHrSample(sample: HrSample): void;
   addLocationSample(sample: LocationSample): void;
   isFlushDue(): boolean;
-  /** Never throws, nor does `saveNote`: the next write includes what a failed one left. */
+  /** Never throws, nor does `saveNote`: the next write includes the changes of a failed one. */
   flushSamples(status: 'recording' | 'ended'): void;
   saveNote(note: string | null): void;
   /** Throws without a change when the write fails, as does `deleteRide`. */
@@ -49,6 +50,7 @@ export function createUnsavedRide(
   // Monotonic time does not survive a restart, so the wall clock measures the time since a kill.
   const downtimeMs = isStored ? Math.max(0, clock.getEpochMs() - ride.endedAtMs) : 0;
   const originMs = Math.floor(clock.getMonotonicMs()) - downtimeMs - getLastFlushMs();
+  let lastActivityMs = isStored ? rideRepository.getLastSampleSec(ride.id) * 1000 : 0;
 
   /** Lazy, because saving or discarding a recovered ride needs none of its samples. */
   function getRecording(): Recording {
@@ -94,7 +96,7 @@ export function createUnsavedRide(
     getElapsedMs,
     toElapsedMs,
     getRide: () => ride,
-    canContinue: () => getElapsedMs() - getLastFlushMs() < CONTINUE_TIMEOUT_MS,
+    canContinue: () => getElapsedMs() - lastActivityMs < CONTINUE_TIMEOUT_MS,
     startPauseAtLastFlush: () => getRecording().startPause(toRideSec(getLastFlushMs())),
     hasStorageError: () => hasStorageError,
     isFlushDue: () => toRideSec(getElapsedMs()) >= toRideSec(getLastFlushMs()) + FLUSH_INTERVAL_SEC,
@@ -111,6 +113,7 @@ export function createUnsavedRide(
 
     flushSamples(status) {
       const elapsedMs = getElapsedMs();
+      lastActivityMs = elapsedMs;
       updateRide({
         ...getRecording().getTotals(toRideSec(elapsedMs)),
         pauses: getRecording().listPauses(toRideSec(elapsedMs)),
