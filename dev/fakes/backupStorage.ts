@@ -1,9 +1,8 @@
 import type { SqlJsStatic } from 'sql.js';
+import { SQLITE_HEADER_BYTES } from '../../src/domain/backup/backupFile';
 import type { BackupStorage } from '../../src/ports/BackupStorage';
 import type { FakeFileSharing } from './fileSharing';
 import { openSqlJsDatabase, type SqlJsDatabase } from './sqlJsDatabase';
-
-const HEADER_SIZE_BYTES = 100;
 
 interface FakePickedFile {
   name: string;
@@ -55,17 +54,13 @@ export function createFakeBackupStorage({
       const { client, database } = openSqlJsDatabase(sqlJs, content);
       return {
         database,
-        header: content.subarray(0, HEADER_SIZE_BYTES),
+        header: content.subarray(0, SQLITE_HEADER_BYTES),
         sizeBytes: content.length,
         async close() {
           client.close();
           fileSharing.cachedFiles.delete(copyUri);
         },
       };
-    },
-
-    async deleteCachedFile(uri) {
-      fileSharing.cachedFiles.delete(uri);
     },
   };
   return storage;

@@ -35,6 +35,10 @@ export function createFakeFileSharing(): FakeFileSharing {
       sharing.sharedFiles.push({ ...file, format });
     },
 
+    async deleteCachedFile(uri) {
+      sharing.cachedFiles.delete(uri);
+    },
+
     async deleteCachedFiles() {
       sharing.cachedFiles.clear();
     },

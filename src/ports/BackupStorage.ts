@@ -23,6 +23,4 @@ export interface BackupStorage {
   pickFile(): Promise<PickedFile | null>;
   /** Once per picked file. Opens a private copy: migrating it never changes the rider's file. */
   openDatabaseCopy(file: PickedFile): Promise<DatabaseCopy>;
-  /** Deletes a backup or a picked copy. Ignores a missing file and a `uri` outside the cache. */
-  deleteCachedFile(uri: string): Promise<void>;
 }

@@ -8,6 +8,8 @@ export interface FileSharing {
    * its receiving app may read the file later, so the file must not be deleted at once.
    */
   shareFile(uri: string, format: FileFormat): Promise<void>;
+  /** Ignores a missing file and a `uri` outside the cache. */
+  deleteCachedFile(uri: string): Promise<void>;
   /** Deletes every export, report, backup and picked copy in the cache. */
   deleteCachedFiles(): Promise<void>;
 }

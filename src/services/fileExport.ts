@@ -21,15 +21,10 @@ export interface FileExport {
   exportFile(request: ExportRequest): Promise<'shared' | 'canceled'>;
 }
 
-type Dependencies = Pick<Ports, 'backupStorage' | 'clock' | 'fileSharing' | 'logger'>;
+type Dependencies = Pick<Ports, 'clock' | 'fileSharing' | 'logger'>;
 
 /** Also deletes every file that an earlier process left in the cache. */
-export function createFileExport({
-  backupStorage,
-  clock,
-  fileSharing,
-  logger,
-}: Dependencies): FileExport {
+export function createFileExport({ clock, fileSharing, logger }: Dependencies): FileExport {
   const cancelDeletionByFileName = new Map<string, Unsubscribe>();
 
   function logDeletionError(error: unknown): void {
@@ -37,7 +32,7 @@ export function createFileExport({
   }
 
   function deleteFile(uri: string): void {
-    backupStorage.deleteCachedFile(uri).catch(logDeletionError);
+    fileSharing.deleteCachedFile(uri).catch(logDeletionError);
   }
 
   fileSharing.deleteCachedFiles().catch(logDeletionError);

@@ -31,6 +31,28 @@ test('shares a file with the MIME type of its format', async () => {
   expect(shareAsync).toHaveBeenCalledWith('file:///rides.csv', { mimeType: 'text/csv' });
 });
 
+describe('deleteCachedFile', () => {
+  test('deletes the file, and ignores a repeated call', async () => {
+    const { fileSharing, fileSystem } = createFixture();
+    const uri = await fileSharing.writeTextFile('rides.csv', 'export');
+
+    await fileSharing.deleteCachedFile(uri);
+    await fileSharing.deleteCachedFile(uri);
+
+    expect([...fileSystem.files.keys()]).toEqual([]);
+  });
+
+  test("keeps the rider's own file", async () => {
+    const { fileSharing, fileSystem } = createFixture();
+    const uri = 'content://downloads/document/7';
+    fileSystem.files.set(uri, 'content');
+
+    await fileSharing.deleteCachedFile(uri);
+
+    expect([...fileSystem.files.keys()]).toEqual([uri]);
+  });
+});
+
 test("deletes exports and expo-print's output, and no other cached file", async () => {
   const { fileSharing, fileSystem } = createFixture();
   await fileSharing.writeTextFile('rides.csv', 'export');

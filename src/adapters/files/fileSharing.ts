@@ -1,6 +1,11 @@
 import type * as Sharing from 'expo-sharing';
 import type { FileFormat, FileSharing } from '../../ports/FileSharing';
-import { deleteCachedFiles, prepareTransferFile, type FileSystemClient } from './cacheFiles';
+import {
+  deleteCachedFiles,
+  deleteTransferFile,
+  prepareTransferFile,
+  type FileSystemClient,
+} from './cacheFiles';
 
 /** For Android. iOS derives the type from the file name's extension. */
 const MIME_TYPES: Record<FileFormat, string> = {
@@ -25,6 +30,7 @@ export function createFileSharing(
   return {
     writeTextFile: (fileName, content) =>
       Promise.resolve().then(() => writeTextFile(fileName, content)),
+    deleteCachedFile: (uri) => Promise.resolve().then(() => deleteTransferFile(fileSystem, uri)),
     deleteCachedFiles: () => Promise.resolve().then(() => deleteCachedFiles(fileSystem)),
     shareFile: (uri, format) => sharing.shareAsync(uri, { mimeType: MIME_TYPES[format] }),
   };

@@ -6,7 +6,6 @@ import type { Ports } from '../../ports/Ports';
 import {
   createTransferDirectory,
   deleteIfPresent,
-  deleteTransferFile,
   prepareTransferFile,
   type FileSystemClient,
 } from '../files/cacheFiles';
@@ -39,8 +38,6 @@ export function createBackupStorage(dependencies: Dependencies): BackupStorage {
   const { createUuid, documentPicker, fileSystem, isPickedFileTemporary, sqlite } = dependencies;
 
   return {
-    deleteCachedFile: (uri) => Promise.resolve().then(() => deleteTransferFile(fileSystem, uri)),
-
     async writeBackupFile(fileName) {
       const file = prepareTransferFile(fileSystem, fileName);
       // On the app's connection, each synchronous query would block until the copy is complete.

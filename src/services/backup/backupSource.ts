@@ -24,7 +24,7 @@ export interface BackupSource {
   newRideIds: string[];
 }
 
-export type BackupSourceDependencies = Pick<Ports, 'backupStorage' | 'logger'> & {
+export type BackupSourceDependencies = Pick<Ports, 'backupStorage' | 'fileSharing' | 'logger'> & {
   calendar: Calendar;
   database: Database;
 };
@@ -85,9 +85,9 @@ export async function openBackupSource(
   dependencies: BackupSourceDependencies,
   file: PickedFile,
 ): Promise<OpenResult> {
-  const { backupStorage } = dependencies;
+  const { backupStorage, fileSharing } = dependencies;
   if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-    await backupStorage.deleteCachedFile(file.uri);
+    await fileSharing.deleteCachedFile(file.uri);
     return { problem: 'oversized' };
   }
   const copy = await backupStorage.openDatabaseCopy(file);
