@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors, type ColorName } from '../theme/colors';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,7 +53,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isBusy && <Spinner color={content} />}
       {!isBusy && Icon && (
         <View>
           <Icon color={colors[content]} size={isSmall ? 20 : 26} strokeWidth={2.25} />

@@ -6,7 +6,7 @@ import { useAnimatedNumber } from './useAnimatedNumber';
 const PIECE_COUNT = 15;
 const PIECE_COLORS = Object.values(ZONE_COLORS);
 
-/** Bursts from the center of its parent and comes to rest on a circle of about `radius`. */
+/** Scales from the center of its parent to a circle of about `radius`. */
 export function Confetti({ radius }: { radius: number }): ReactNode {
   const progress = useAnimatedNumber(1, { durationMs: 900, initialValue: 0 });
   const opacity = progress.interpolate({ inputRange: [0, 0.7, 1], outputRange: [0, 0, 1] });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, type Tone } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/layout';
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface DialogProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -17,7 +18,6 @@ interface DialogProps extends PropsWithChildren {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
-  isBusy?: boolean;
   onConfirm: () => void;
   /** Also called by Android's back button. */
   onCancel: () => void;
@@ -31,13 +31,18 @@ export function Dialog({
   message,
   confirmLabel,
   cancelLabel,
-  isBusy,
   onConfirm,
   onCancel,
   children,
 }: DialogProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const guardStyle = useDoubleTapGuard();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + SCREEN_MARGIN;
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -50,9 +55,10 @@ export function Dialog({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.scrim }}
-        contentContainerStyle={[styles.container, { paddingVertical: insets.top + SCREEN_MARGIN }]}
+        contentContainerStyle={[styles.container, { paddingVertical }]}
       >
-        <Card style={styles.card} onAccessibilityEscape={onCancel}>
+        {/* A flattened view is not its children's native parent, so it gets no escape gesture. */}
+        <Card collapsable={false} style={styles.card} onAccessibilityEscape={onCancel}>
           <IconBadge icon={icon} tone={tone} size={56} />
           <Text variant="heading" role="heading">
             {title}
@@ -63,7 +69,7 @@ export function Dialog({
             <Button
               label={confirmLabel}
               variant={tone === 'danger' ? 'destructive' : 'primary'}
-              isBusy={isBusy}
+              style={guardStyle}
               onPress={onConfirm}
             />
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />

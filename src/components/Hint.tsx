@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { Text } from './Text';
 
-/** Secondary text with an icon, for a tip or a small print. */
+/** Secondary text with an icon, for a tip or a disclaimer. */
 export function Hint({
   icon: Icon = Lightbulb,
   children,

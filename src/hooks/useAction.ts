@@ -7,6 +7,7 @@ export interface Action<Args extends unknown[]> {
   isRunning: boolean;
   /** The last call threw or rejected. The error is logged; the caller shows a message. */
   hasFailed: boolean;
+  clearFailure: () => void;
 }
 
 export function useAction<Args extends unknown[]>(
@@ -35,5 +36,8 @@ export function useAction<Args extends unknown[]>(
     runAction: (...args) => void executeAction(args),
     isRunning: status === 'running',
     hasFailed: status === 'failed',
+    clearFailure() {
+      if (status === 'failed') setStatus('idle');
+    },
   };
 }

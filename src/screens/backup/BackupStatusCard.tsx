@@ -4,23 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { Text } from '../../components/Text';
-import { useScreenStore } from '../../hooks/useScreenStore';
-import { useServices } from '../../hooks/useServices';
-import { formatBackupStatus } from './backupStatus';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
 
 export function BackupStatusCard(): ReactNode {
-  const { backupExport, dateFormatter } = useServices();
-  const backupDate = useScreenStore(backupExport.store);
+  const { hasBackup, label } = useBackupStatus();
   return (
     <Card>
       <View style={styles.titleRow}>
-        <IconBadge icon={Archive} tone={backupDate ? 'accent' : 'warning'} />
+        <IconBadge icon={Archive} tone={hasBackup ? 'accent' : 'warning'} />
         <Text variant="heading" role="heading">
-          {formatBackupStatus(backupDate, dateFormatter)}
+          {label}
         </Text>
       </View>
       <Text color="textSecondary">
-        {backupDate
+        {hasBackup
           ? 'We can’t see whether you saved that file, so check that you have it.'
           : 'Your rides live only on this phone. A backup takes them to your next one.'}
       </Text>

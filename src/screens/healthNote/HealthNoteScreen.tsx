@@ -2,15 +2,14 @@ import Bike from 'lucide-react-native/icons/bike';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconCard } from '../../components/IconCard';
 import { navigateBack } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { WELLNESS_NOTE } from './healthText';
-import { NoteCard } from './NoteCard';
+import { WellnessNote } from '../../components/WellnessNote';
 
 const WARNING_SIGNS = [
   'Chest pain or pressure',
@@ -22,10 +21,8 @@ const WARNING_SIGNS = [
 export function HealthNoteScreen(): ReactNode {
   return (
     <Screen title="Health note">
-      <NoteCard icon={Stethoscope} title="Before you start">
-        <Text color="textSecondary">{WELLNESS_NOTE}</Text>
-      </NoteCard>
-      <NoteCard icon={OctagonAlert} tone="danger" title="When to stop riding">
+      <WellnessNote />
+      <IconCard icon={OctagonAlert} tone="danger" title="When to stop riding">
         <Text color="textSecondary">Whatever the app shows, stop and get help if you notice:</Text>
         {WARNING_SIGNS.map((sign) => (
           <View key={sign} style={styles.sign}>
@@ -39,26 +36,26 @@ export function HealthNoteScreen(): ReactNode {
           Call your emergency number for chest pain, or if any of these is severe or doesn’t pass
           quickly.
         </Text>
-      </NoteCard>
-      <NoteCard icon={HeartPulse} title="Zones are an estimate">
+      </IconCard>
+      <IconCard icon={HeartPulse} title="Zones are an estimate">
         <Text color="textSecondary">
           Zones from your age can be off by 10&nbsp;bpm or more, and medication such as a
           beta-blocker can put them out of reach. Sensors can misread, too. Trust how you feel: at
           an easy pace, you can chat. If your doctor gives you a range, use that.
         </Text>
-      </NoteCard>
-      <NoteCard icon={Bike} title="The road comes first">
+      </IconCard>
+      <IconCard icon={Bike} title="The road comes first">
         <Text color="textSecondary">
           Listen for the cues, keep glances short, and stop before you touch your phone.
         </Text>
-      </NoteCard>
-      <NoteCard icon={ShieldCheck} title="Your privacy">
+      </IconCard>
+      <IconCard icon={ShieldCheck} title="Your privacy">
         <Text color="textSecondary">
           There’s no account, no ads and no tracking. Your profile, heart rates and routes stay on
           this phone, unless you share a file or turn on saving to your phone’s health app. You can
           erase them any time in Settings.
         </Text>
-      </NoteCard>
+      </IconCard>
       <Button label="Done" variant="secondary" onPress={navigateBack} />
     </Screen>
   );

@@ -1,7 +1,6 @@
-import BatteryLow from 'lucide-react-native/icons/battery-low';
 import type { ReactNode } from 'react';
+import { LowBatteryNotice } from '../../components/LowBatteryNotice';
 import { Notice } from '../../components/Notice';
-import { isBatteryLow } from '../../domain/sensor';
 import { useSensorConnection } from '../../hooks/useSensorConnection';
 
 export function SensorNotice(): ReactNode {
@@ -14,14 +13,5 @@ export function SensorNotice(): ReactNode {
       />
     );
   }
-  if (isBatteryLow(batteryPercent)) {
-    return (
-      <Notice
-        tone="warning"
-        icon={BatteryLow}
-        message={`Your strap’s battery is at ${batteryPercent}%. Charge or replace it soon.`}
-      />
-    );
-  }
-  return null;
+  return <LowBatteryNotice batteryPercent={batteryPercent} />;
 }

@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useColors } from '../../theme/colors';
@@ -15,6 +15,10 @@ const TABS = [
   { routeName: 'settings', label: 'Settings', Icon: Settings },
 ];
 
+/** iOS has no trait for 'tablist' or 'tab'. VoiceOver announces the children of a 'tabbar' as tabs. */
+const TAB_BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabNavigator(): ReactNode {
   return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }
@@ -24,7 +28,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE_PROPS}
+      collapsable={false}
       style={[
         styles.bar,
         {

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAction } from '../../hooks/useAction';
@@ -43,12 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       navigationAction={navigationAction}
       footer={
         <>
-          {hasFailed && (
-            <Notice
-              tone="danger"
-              message="We couldn’t save that. Free up some storage and try again."
-            />
-          )}
+          {hasFailed && <SaveFailureNotice subject="that" />}
           <Button label={submitLabel} onPress={submitForm} />
         </>
       }

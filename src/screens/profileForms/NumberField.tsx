@@ -1,7 +1,8 @@
 import { use, useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController, type FieldPath } from 'react-hook-form';
-import { Keyboard, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { TextField, type TextFieldProps } from '../../components/TextField';
+import { useKeyboardShowEffect } from '../../components/useKeyboardShowEffect';
 import type { GoalInput } from '../../domain/profileForms/goalForm';
 import type { RiderInput } from '../../domain/profileForms/riderForm';
 import type { ZonesInput } from '../../domain/profileForms/zonesForm';
@@ -21,22 +22,17 @@ export function NumberField({ name, style, ...textFieldProps }: NumberFieldProps
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(registerInput, () => inputRef.current);
 
-  const scrollIfFocused = useEffectEvent(() => {
+  function scrollIntoViewIfFocused(): void {
     if (viewRef.current && inputRef.current?.isFocused()) scrollToField(viewRef.current);
-  });
+  }
+
+  useKeyboardShowEffect(scrollIntoViewIfFocused);
 
   // A failed submit focuses the first invalid field, so only that one scrolls.
+  const handleError = useEffectEvent(scrollIntoViewIfFocused);
   useEffect(() => {
-    if (fieldState.invalid) scrollIfFocused();
+    if (fieldState.invalid) handleError();
   }, [fieldState.invalid, formState.submitCount]);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // The scroll view shrinks for the keyboard in the render that follows this event.
-      requestAnimationFrame(() => scrollIfFocused());
-    });
-    return () => subscription.remove();
-  }, []);
 
   return (
     <View ref={viewRef} style={style}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { ButtonProps } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { SaveProgramButton } from './SaveProgramButton';
 
@@ -15,6 +16,7 @@ export function DailyGoalControl({
   ...buttonProps
 }: DailyGoalControlProps): ReactNode {
   const { dailyGoalMin } = useProfile();
+  const guardStyle = useDoubleTapGuard();
   const confirmation = `Your daily goal matches the plan: ${suggestedMin} min`;
   if (dailyGoalMin === suggestedMin) {
     return (
@@ -31,6 +33,7 @@ export function DailyGoalControl({
       <SaveProgramButton
         {...buttonProps}
         label={`Set goal to ${suggestedMin} min`}
+        style={guardStyle}
         changes={{ dailyGoalMin: suggestedMin }}
         onSaved={() => AccessibilityInfo.announceForAccessibility(confirmation)}
       />

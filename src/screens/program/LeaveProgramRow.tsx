@@ -2,10 +2,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { resetProgram } from '../../domain/program/schedule';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { SaveFailureNotice } from './SaveProgramButton';
 
 function LeaveProgramDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { riderProfile } = useServices();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRide } from '../../../test/builders';
 import { buildPlannedRides, TEST_PROGRAM_START } from '../../../test/programBuilders';
 import { openPath, pickDate, pressControl, renderApp } from '../../../test/renderApp';
@@ -47,6 +47,15 @@ test('leaves dailyGoalMin unchanged on start', async () => {
   const app = await renderProgram();
 
   await pressControl('Start today');
+
+  expect(app.getProfile().dailyGoalMin).toBe(20);
+});
+
+test('ignores the second tap of a double tap on "Start today"', async () => {
+  const app = await renderProgram();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start today' }));
+  await pressControl('Set goal to 10 min');
 
   expect(app.getProfile().dailyGoalMin).toBe(20);
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import type { Profile } from '../../domain/profile';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -8,12 +8,6 @@ import { useServices } from '../../hooks/useServices';
 interface SaveProgramButtonProps extends Omit<ButtonProps, 'onPress'> {
   changes: Partial<Profile>;
   onSaved?: () => void;
-}
-
-export function SaveFailureNotice(): ReactNode {
-  return (
-    <Notice tone="danger" message="We couldn’t save that. Free up some space and try again." />
-  );
 }
 
 /** Stores `changes` in the profile, and shows a failed write above itself. */

@@ -17,7 +17,7 @@ interface ResultStepProps {
 
 export function ResultStep({ result, onPick }: ResultStepProps): ReactNode {
   const hasProfile = useHasProfile();
-  const isWhole = result.outcome === 'completed' && result.damagedRideCount === 0;
+  const isComplete = result.outcome === 'completed' && result.damagedRideCount === 0;
   return (
     <Screen
       title="Restore"
@@ -26,11 +26,11 @@ export function ResultStep({ result, onPick }: ResultStepProps): ReactNode {
       }
     >
       <StateMessage
-        icon={isWhole ? CircleCheck : TriangleAlert}
-        tone={isWhole ? 'accent' : 'warning'}
+        icon={isComplete ? CircleCheck : TriangleAlert}
+        tone={isComplete ? 'accent' : 'warning'}
         {...getResultText(result)}
       >
-        {!isWhole && <Button label="Choose a file" variant="text" onPress={onPick} />}
+        {!isComplete && <Button label="Choose a file" variant="text" onPress={onPick} />}
       </StateMessage>
     </Screen>
   );

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import type { RideSnapshot } from '../../domain/activeRide';
+import { formatCount } from '../../domain/format';
 import { isBatteryLow } from '../../domain/sensor';
 import { useProfile } from '../../hooks/useProfile';
 import { useScreenStore } from '../../hooks/useScreenStore';
@@ -50,7 +51,11 @@ function GoalChip({ secToGoal }: { secToGoal: number }): ReactNode {
   if (minutes === 0) {
     return <Chip icon={isCompact ? undefined : Trophy} label="Goal reached" isInverted />;
   }
-  return <Chip icon={Target} label={isCompact ? `${minutes} min` : `${minutes} min to goal`} />;
+  return (
+    <View accessible role="group" aria-label={`${formatCount(minutes, 'minute')} to your goal`}>
+      <Chip icon={Target} label={isCompact ? `${minutes} min` : `${minutes} min to goal`} />
+    </View>
+  );
 }
 
 function SensorChip(): ReactNode {
@@ -65,7 +70,7 @@ function SensorChip(): ReactNode {
   const connectedIcon = hasLowBattery ? BatteryLow : HeartPulse;
   return (
     <Touchable
-      aria-label={`Sensor, ${label}`}
+      aria-label={hasLowBattery ? `Sensor, ${label}, battery low` : `Sensor, ${label}`}
       accessibilityHint="Opens Sensors"
       onPress={() => router.navigate('/sensors')}
       style={[styles.button, styles.sensorButton]}

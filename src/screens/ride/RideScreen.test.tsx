@@ -97,3 +97,18 @@ test('announces a status change but not a bpm change', async () => {
 
   expect(announceSpy.mock.calls).toEqual([['High. Ease off or add assist']]);
 });
+
+test('names a batteryPercent of 20 in the label of the sensor chip', async () => {
+  const app = await renderRide();
+  app.device.strapSource.batteryPercent = 20;
+
+  await app.sendBpm(108, 2);
+
+  expect(screen.getByRole('button', { name: 'Sensor, Polar H10, battery low' })).toBeVisible();
+});
+
+test('labels the goal chip with the remaining minutes', async () => {
+  await renderRide();
+
+  expect(screen.getByLabelText('20 minutes to your goal')).toBeVisible();
+});

@@ -1,11 +1,11 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
+import { NavigationButton } from '../../components/NavigationButton';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { useServices } from '../../hooks/useServices';
-import { NavigationButton } from './NavigationButton';
 
 function ForgetSensorDialog({ name, onClose }: { name: string; onClose: () => void }): ReactNode {
   const { sensorConnection } = useServices();

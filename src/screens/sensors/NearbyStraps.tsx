@@ -1,14 +1,14 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../components/IconBadge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import type { NearbyStrap } from '../../domain/nearbyStrap';
 import { useSensorConnection } from '../../hooks/useSensorConnection';
 import type { DiscoveryStatus } from '../../hooks/useStrapDiscovery';
-import { useColors } from '../../theme/colors';
 import { DiscoveryCard } from './DiscoveryCard';
 import { StrapList } from './StrapList';
 
@@ -36,7 +36,6 @@ function ScanResults({ status, straps }: NearbyStrapsProps): ReactNode {
 }
 
 export function NearbyStraps(props: NearbyStrapsProps): ReactNode {
-  const colors = useColors();
   return (
     <>
       <View style={styles.header}>
@@ -44,7 +43,7 @@ export function NearbyStraps(props: NearbyStrapsProps): ReactNode {
           Straps nearby
         </Text>
         <View style={styles.progress}>
-          <ActivityIndicator aria-hidden color={colors.textSecondary} />
+          <Spinner color="textSecondary" />
           <Text color="textSecondary">Searching</Text>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { LowBatteryNotice } from '../../components/LowBatteryNotice';
 import { Notice } from '../../components/Notice';
 import { useSensorConnection, type SensorConnectionState } from '../../hooks/useSensorConnection';
-import { SensorNotice } from '../home/SensorNotice';
 import { SensorCard, type SensorDescription } from './SensorCard';
 
 const DESCRIPTIONS = {
@@ -60,7 +60,7 @@ export function PreferredSensor({ isRiding }: { isRiding: boolean }): ReactNode 
         batteryPercent={batteryPercent}
         {...describeSensor(connection, isRiding)}
       />
-      {status === 'connected' && <SensorNotice />}
+      {status === 'connected' && <LowBatteryNotice batteryPercent={batteryPercent} />}
       {hasStorageError && (
         <Notice
           tone="warning"

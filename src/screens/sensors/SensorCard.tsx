@@ -16,7 +16,7 @@ const FULL_BATTERY_PERCENT = 80;
 export interface SensorDescription {
   tone: Tone;
   label: string;
-  /** Takes the place of an absent bpm. */
+  /** Shown while `bpm` is null. */
   advice: string;
 }
 

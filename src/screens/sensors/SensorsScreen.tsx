@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useSensorFlow } from '../../hooks/useSensorFlow';
 import { useStrapDiscovery } from '../../hooks/useStrapDiscovery';
 import { DiscoveryCard } from './DiscoveryCard';
 import { DISCOVERY_MESSAGES } from './discoveryMessages';
@@ -9,7 +10,6 @@ import { ForgetSensorButton } from './ForgetSensorButton';
 import { NearbyStraps } from './NearbyStraps';
 import { PreferredSensor } from './PreferredSensor';
 import { useDiscoveryButton } from './useDiscoveryButton';
-import { useSensorFlow } from './useSensorFlow';
 import { WatchEntry } from './WatchEntry';
 
 export function SensorsScreen(): ReactNode {

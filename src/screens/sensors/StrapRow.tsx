@@ -1,7 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import type { SignalLevel } from '../../domain/nearbyStrap';
@@ -44,10 +44,7 @@ export function StrapRow({ name, signalLevel, pairingStatus, onPress }: StrapRow
       subtitle: label,
       trailing: signalLevel === 'unknown' ? null : <SignalBars barCount={barCount} />,
     },
-    connecting: {
-      subtitle: 'Connecting…',
-      trailing: <ActivityIndicator aria-hidden color={colors.accent} />,
-    },
+    connecting: { subtitle: 'Connecting…', isBusy: true },
     failed: {
       subtitle: 'Couldn’t connect',
       trailing: <RotateCw color={colors.warning} size={24} />,

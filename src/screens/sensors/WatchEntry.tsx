@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { IconBadge } from '../../components/IconBadge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useSensorFlow } from '../../hooks/useSensorFlow';
 import { useServices } from '../../hooks/useServices';
-import { useSensorFlow } from './useSensorFlow';
 
 export function WatchEntry(): ReactNode {
   const hasWatchApp = useServices().watchSetup !== null;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import type { CueKind } from '../../domain/cue';
 import { useAction } from '../../hooks/useAction';
@@ -8,7 +9,6 @@ import { useServices } from '../../hooks/useServices';
 import { AudioOffNotice } from './AudioOffNotice';
 import { CuePreviewRow } from './CuePreviewRow';
 import { listCuePreviews } from './cuePreviews';
-import { UpdateFailedNotice } from './UpdateFailedNotice';
 import { useProfileUpdate } from './useProfileUpdate';
 
 const REDUCED_CUES_FOOTNOTE = '“Fewer cues” is on, so “Back in zone” makes no sound.';
@@ -33,7 +33,7 @@ export function CuesScreen(): ReactNode {
       }
     >
       {!profile.audioOn && <AudioOffNotice onEnable={() => updateProfile({ audioOn: true })} />}
-      {hasUpdateFailed && <UpdateFailedNotice />}
+      {hasUpdateFailed && <SaveFailureNotice />}
       <ListGroup footnote={profile.cueFrequency === 'reduced' ? REDUCED_CUES_FOOTNOTE : undefined}>
         {listCuePreviews(profile).map((preview) => (
           <CuePreviewRow

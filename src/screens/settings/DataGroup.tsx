@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { Profile } from '../../domain/profile';
-import { useScreenStore } from '../../hooks/useScreenStore';
-import { useServices } from '../../hooks/useServices';
-import { formatBackupStatus } from '../backup/backupStatus';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { HealthSavingRow } from './HealthSavingRow';
 
 interface DataGroupProps {
@@ -16,8 +14,7 @@ interface DataGroupProps {
 }
 
 export function DataGroup({ profile, onChange }: DataGroupProps): ReactNode {
-  const { backupExport, dateFormatter } = useServices();
-  const backupDate = useScreenStore(backupExport.store);
+  const backupStatus = useBackupStatus();
   return (
     <ListGroup title="Your data">
       <HealthSavingRow
@@ -27,7 +24,7 @@ export function DataGroup({ profile, onChange }: DataGroupProps): ReactNode {
       <ListRow
         icon={Archive}
         title="Backup and restore"
-        subtitle={formatBackupStatus(backupDate, dateFormatter)}
+        subtitle={backupStatus.label}
         onPress={() => router.navigate('/backup')}
       />
       <ListRow icon={FileText} title="Progress report" onPress={() => router.navigate('/report')} />

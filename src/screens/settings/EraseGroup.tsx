@@ -1,43 +1,37 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../theme/colors';
 import { EraseDialog } from './EraseDialog';
 
 export function EraseGroup(): ReactNode {
-  const { dataEraser } = useServices();
-  const colors = useColors();
-  const [isDialogOpen, setDialogOpen] = useState(false);
-  const { runAction: eraseAllData, isRunning, hasFailed } = useAction(dataEraser.eraseAllData);
+  const erasure = useAction(useServices().dataEraser.eraseAllData);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openDialog(): void {
+    erasure.clearFailure();
+    setIsConfirming(true);
+  }
+
   return (
     <>
       <ListGroup>
-        {isRunning ? (
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title="Erasing…"
-            trailing={<ActivityIndicator aria-hidden color={colors.danger} />}
-          />
-        ) : (
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title="Erase all data"
-            onPress={() => setDialogOpen(true)}
-          />
-        )}
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={erasure.isRunning ? 'Erasing…' : 'Erase all data'}
+          isBusy={erasure.isRunning}
+          onPress={openDialog}
+        />
       </ListGroup>
       {/* Erasing cannot be canceled, so the dialog is hidden until it fails. */}
-      {isDialogOpen && !isRunning && (
+      {isConfirming && !erasure.isRunning && (
         <EraseDialog
-          hasFailed={hasFailed}
-          onConfirm={eraseAllData}
-          onCancel={() => setDialogOpen(false)}
+          hasFailed={erasure.hasFailed}
+          onConfirm={erasure.runAction}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -2,12 +2,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { HealthSyncError } from '../../domain/healthSync';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { CARD_GAP } from '../../theme/layout';
-import { UpdateFailedNotice } from './UpdateFailedNotice';
 
 interface HealthSavingRowProps {
   isOn: boolean;
@@ -30,7 +30,7 @@ export function HealthSavingRow({ isOn, onDisable }: HealthSavingRowProps): Reac
         isOn={isOn}
         onChange={isOn ? onDisable : enableSaving}
       />
-      {hasFailed && <UpdateFailedNotice />}
+      {hasFailed && <SaveFailureNotice />}
       {error !== null && <HealthErrorNotice error={error} />}
     </View>
   );

@@ -1,9 +1,9 @@
 import BellMinus from 'lucide-react-native/icons/bell-minus';
 import type { ReactNode } from 'react';
 import { Hint } from '../../components/Hint';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { ChoiceGroup, type Choice } from './ChoiceGroup';
-import { UpdateFailedNotice } from './UpdateFailedNotice';
 import { useProfileUpdate } from './useProfileUpdate';
 
 const REPEAT_SEC_CHOICES: Choice<number>[] = [
@@ -19,7 +19,7 @@ export function RepeatScreen(): ReactNode {
     <Screen
       title="Repeat cues"
       subtitle="A cue plays when you leave your zone, and repeats until you’re back in it."
-      footer={hasFailed && <UpdateFailedNotice />}
+      footer={hasFailed && <SaveFailureNotice />}
     >
       <ChoiceGroup
         title="Repeat every"

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildRide } from '../../../test/builders';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -148,5 +148,25 @@ describe('erase all data', () => {
     await pressControl('Erase everything');
 
     expect(screen.getByText(/your data is still here/)).toBeVisible();
+  });
+
+  test('reopens the dialog without the earlier failure', async () => {
+    const { device } = await openEraseDialog();
+    device.setDiskFull(true);
+    await pressControl('Erase everything');
+    await pressControl('Keep my data');
+
+    await pressControl('Erase all data');
+
+    expect(screen.queryByText(/your data is still here/)).toBeNull();
+  });
+
+  test('ignores the second tap of a double tap on "Erase all data"', async () => {
+    const { device } = await openSettings({ rides: [buildRide()] });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Erase all data' }));
+    await pressControl('Erase everything');
+
+    expect(device.rideRepository.countSavedRides()).toBe(1);
   });
 });

@@ -4,12 +4,12 @@ import Music from 'lucide-react-native/icons/music';
 import Speech from 'lucide-react-native/icons/speech';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import type { Profile } from '../../domain/profile';
 import { AudioOffNotice } from './AudioOffNotice';
 import { ChoiceGroup, type Choice } from './ChoiceGroup';
 import { AUDIO_MODE_LABELS } from './settingLabels';
-import { UpdateFailedNotice } from './UpdateFailedNotice';
 import { useProfileUpdate } from './useProfileUpdate';
 
 const AUDIO_MODE_CHOICES: Choice<Profile['audioMode']>[] = [
@@ -30,7 +30,7 @@ export function SoundScreen(): ReactNode {
       title="Sound"
       footer={
         <>
-          {hasFailed && <UpdateFailedNotice />}
+          {hasFailed && <SaveFailureNotice />}
           <Button
             label="Try the cues"
             variant="tonal"

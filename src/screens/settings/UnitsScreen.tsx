@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { StatRow } from '../../components/StatRow';
 import { formatDistance, formatSpeed, SPEED_UNITS } from '../../domain/format';
 import type { Units } from '../../domain/profile';
 import { ChoiceGroup, type Choice } from './ChoiceGroup';
 import { UNIT_LABELS } from './settingLabels';
-import { UpdateFailedNotice } from './UpdateFailedNotice';
 import { useProfileUpdate } from './useProfileUpdate';
 
 const EXAMPLE_DISTANCE_M = 15_000;
@@ -20,7 +20,7 @@ const UNIT_CHOICES: Choice<Units>[] = [
 export function UnitsScreen(): ReactNode {
   const { profile, updateProfile, hasFailed } = useProfileUpdate();
   return (
-    <Screen title="Units" footer={hasFailed && <UpdateFailedNotice />}>
+    <Screen title="Units" footer={hasFailed && <SaveFailureNotice />}>
       <ChoiceGroup
         title="Distance and speed"
         choices={UNIT_CHOICES}

@@ -24,7 +24,7 @@ interface SetupInputs {
   goalInput: GoalInput;
 }
 
-/** Outlives the steps' screens, so that going back loses nothing. */
+/** Persists when a step's screen unmounts, so that back navigation keeps the input. */
 interface SetupDraft extends SetupInputs {
   /** Null until its step is submitted, as is `zones`. */
   rider: RiderSettings | null;

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { getNoteError } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
@@ -35,6 +36,8 @@ export function SaveOrDiscardActions({
 }: SaveOrDiscardActionsProps): ReactNode {
   const { rideRecorder } = useServices();
   const [prompt, setPrompt] = useState(isShortRide ? DISCARD_PROMPTS.shortRide : null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const noteError = getNoteError(noteText);
   const save = useAction(() => {
     rideRecorder.saveRide(noteText);
     router.navigate('/history');
@@ -44,17 +47,15 @@ export function SaveOrDiscardActions({
     rideRecorder.discardRide();
   });
 
+  function submitRide(): void {
+    setIsSubmitted(true);
+    if (noteError === undefined) save.runAction();
+  }
+
   return (
     <>
-      {save.hasFailed && (
-        <Notice
-          tone="danger"
-          message={
-            getNoteError(noteText) ??
-            'We couldn’t save your ride. Free up some storage, then try again.'
-          }
-        />
-      )}
+      {isSubmitted && noteError !== undefined && <Notice tone="danger" message={noteError} />}
+      {save.hasFailed && <SaveFailureNotice subject="your ride" />}
       {discard.hasFailed && (
         <Notice tone="danger" message="We couldn’t discard this ride. Please try again." />
       )}
@@ -65,7 +66,7 @@ export function SaveOrDiscardActions({
           onPress={() => setPrompt(DISCARD_PROMPTS.requested)}
           style={styles.discardButton}
         />
-        <Button label="Save ride" onPress={save.runAction} style={styles.saveButton} />
+        <Button label="Save ride" onPress={submitRide} style={styles.saveButton} />
       </View>
       {prompt && (
         <Dialog

@@ -37,6 +37,16 @@ test('refuses a note of 2,001 characters without cutting it', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('x'.repeat(2001));
 });
 
+test('shows no storage failure after a refused note is shortened', async () => {
+  await openSummary();
+  await fillField('Note', 'x'.repeat(2001));
+  await pressControl('Save ride');
+
+  await fillField('Note', 'River loop');
+
+  expect(screen.queryByText(/^We couldn’t save/)).toBeNull();
+});
+
 test("adds today's earlier rides to the goal progress", async () => {
   await openSummary(66, { rides: [buildRide({ secInTarget: 1140 })] });
 
@@ -65,7 +75,7 @@ test('does not offer to discard a ride of 60 s', async () => {
   expect(screen.queryByText('Discard this short ride?')).toBeNull();
 });
 
-test('keeps the ride when the discard is cancelled', async () => {
+test('keeps the ride when the discard is canceled', async () => {
   const { device } = await openSummary();
 
   await pressControl('Discard');

@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { NoteField } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useKeyboardShowEffect } from '../../components/useKeyboardShowEffect';
+import { useReducedMotion } from '../../components/useReducedMotion';
 import { ZoneTotalsCard } from '../../components/ZoneTotalsCard';
 import { SHORT_RIDE_SEC, type Ride } from '../../domain/ride';
 import { useActiveRide } from '../../hooks/useActiveRide';
@@ -23,15 +25,11 @@ function Summary({ ride, canContinue }: { ride: Ride; canContinue: boolean }): R
   const { rideRecorder } = useServices();
   const [noteText, setNoteText] = useState(ride.note ?? '');
   const goalProgress = useGoalProgress(ride);
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
 
   // iOS does not scroll a focused multiline field into view. The note is the last child.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      scrollViewRef.current?.scrollToEnd();
-    });
-    return () => subscription.remove();
-  }, []);
+  useKeyboardShowEffect(() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }));
 
   function handleNoteChange(text: string): void {
     setNoteText(text);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/renderApp';
 import { endRide, renderRide } from '../../../test/rideActions';
 
@@ -30,6 +30,15 @@ test('keeps the age-based zones when the range is declined', async () => {
 
   await pressControl('Yes, easily');
   await pressControl('Not now');
+
+  expect(app.services.riderProfile.getProfile().zoneMethod).toBe('age');
+});
+
+test('ignores the second tap of a double tap on "Yes, easily"', async () => {
+  const app = await openSummaryAt88Bpm();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Yes, easily' }));
+  await pressControl('Use this range');
 
   expect(app.services.riderProfile.getProfile().zoneMethod).toBe('age');
 });

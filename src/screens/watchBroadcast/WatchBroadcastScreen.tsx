@@ -7,8 +7,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useSensorFlow } from '../../hooks/useSensorFlow';
 import { useServices } from '../../hooks/useServices';
-import { useSensorFlow } from '../sensors/useSensorFlow';
 import { BrandRow } from './BrandRow';
 import { BROADCAST_GUIDES, UNSUPPORTED_WATCHES } from './broadcastGuides';
 

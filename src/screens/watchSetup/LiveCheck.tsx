@@ -1,7 +1,8 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useColors } from '../../theme/colors';
@@ -18,7 +19,7 @@ export function LiveCheck({ bpm, isLaunching }: LiveCheckProps): ReactNode {
   if (bpm === null) {
     return (
       <Card style={[styles.waiting, { backgroundColor: colors.accentSurface }]}>
-        <ActivityIndicator aria-hidden color={colors.accent} />
+        <Spinner />
         <Text variant="bodyStrong" color="accent">
           {waitingMessage}
         </Text>

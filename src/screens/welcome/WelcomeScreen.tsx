@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { WellnessNote } from '../../components/WellnessNote';
 import { useColors } from '../../theme/colors';
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../theme/layout';
 import { useWelcomeColors } from '../../theme/welcomeColors';
-import { WELLNESS_NOTE } from '../healthNote/healthText';
-import { NoteCard } from '../healthNote/NoteCard';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** On a shorter screen, a second button in the footer would cover the wellness note. */
@@ -33,15 +31,14 @@ export function WelcomeScreen(): ReactNode {
             title="Ride by your heart, not&nbsp;your speed"
             subtitle="One color and a short voice cue tell you when to change your pedal assist."
           />
-          <NoteCard icon={Stethoscope} title="Before you start">
-            <Text color="textSecondary">{WELLNESS_NOTE}</Text>
+          <WellnessNote>
             <Button
               variant="text"
               label="Full health note"
               style={styles.noteLink}
               onPress={() => router.navigate('/health-note')}
             />
-          </NoteCard>
+          </WellnessNote>
           <Text variant="secondary" color="textSecondary" align="center">
             No account. No ads. Rides stay on your phone.
           </Text>

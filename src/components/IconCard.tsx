@@ -1,18 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
-import { Text } from '../../components/Text';
-import type { Tone } from '../../theme/colors';
+import type { Tone } from '../theme/colors';
+import { Card } from './Card';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
 
-interface NoteCardProps extends PropsWithChildren {
+interface IconCardProps extends PropsWithChildren {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
 }
 
-export function NoteCard({ icon, tone, title, children }: NoteCardProps): ReactNode {
+export function IconCard({ icon, tone, title, children }: IconCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

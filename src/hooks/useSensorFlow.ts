@@ -1,15 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
-import type { ButtonProps } from '../../components/Button';
-import { useScreenStore } from '../../hooks/useScreenStore';
-import { useServices } from '../../hooks/useServices';
-import { useStartRide } from '../../hooks/useStartRide';
+import { useScreenStore } from './useScreenStore';
+import { useServices } from './useServices';
+import { useStartRide } from './useStartRide';
+
+interface RideButton {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+}
 
 interface SensorFlow {
   hasSensor: boolean;
   isRiding: boolean;
   /** Null unless the rider came from a ride, or from "Start ride" and now has a sensor. */
-  rideButton: ButtonProps | null;
+  rideButton: RideButton | null;
   /** Carries `?next=ride` to another screen of the flow. */
   buildHref: (path: '/sensors' | '/watch-setup' | '/watch-broadcast') => string;
 }
@@ -21,7 +27,7 @@ export function useSensorFlow(): SensorFlow {
   const hasSensor = useScreenStore(sensorConnection.store, ({ sensor }) => sensor !== null);
   const startRide = useStartRide();
 
-  function getRideButton(): ButtonProps | null {
+  function getRideButton(): RideButton | null {
     if (isRideNext) {
       return hasSensor ? { label: 'Start ride', icon: Bike, onPress: startRide } : null;
     }
