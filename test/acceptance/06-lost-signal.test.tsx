@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listCueKinds, renderRide } from '../rideActions';
 
-test('turns grey and plays signalLost after 10 s without a sample', async () => {
+test('turns gray and plays signalLost after 10 s without a sample', async () => {
   const app = await renderRide();
   await app.sendBpm(108, 61);
 

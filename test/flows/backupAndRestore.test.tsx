@@ -32,7 +32,7 @@ async function readRiderData({ device, services }: RenderedApp) {
   };
 }
 
-async function makeBackup({ device }: RenderedApp) {
+async function exportBackup({ device }: RenderedApp) {
   await pressControl('Settings', 'tab');
   await pressControl(/^Backup and restore/);
   await pressControl('Make a backup');
@@ -57,7 +57,7 @@ test('restores identical rides, samples, profile and CSV from a renamed backup a
   const app = await recordRides();
   const expectedData = await readRiderData(app);
 
-  const backup = await makeBackup(app);
+  const backup = await exportBackup(app);
   await eraseAllData();
   await restoreFromWelcome(app, backup);
 

@@ -1,8 +1,7 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { navigateBack } from '../../components/NavigationBar';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import type { Profile } from '../../domain/profile';
 import { useProfile } from '../../hooks/useProfile';
@@ -32,11 +31,6 @@ export function ProfileEditor<Input extends FieldValues>({
   const matchesProfile = output !== undefined && isEqual({ ...profile, ...output }, profile);
   const hasChanges = form.formState.isDirty && !matchesProfile;
 
-  // The guard must render as inactive before the screen can close.
-  useEffect(() => {
-    if (isSaved) navigateBack();
-  }, [isSaved]);
-
   function saveChanges(changes: Partial<Profile>): void {
     riderProfile.updateProfile(changes);
     setIsSaved(true);
@@ -47,7 +41,7 @@ export function ProfileEditor<Input extends FieldValues>({
       <FormScreen {...header} form={form} submitLabel="Save" onSubmit={saveChanges}>
         {children}
       </FormScreen>
-      <UnsavedChangesGuard hasChanges={hasChanges} />
+      <UnsavedChangesGuard hasChanges={hasChanges} isSaved={isSaved} />
     </>
   );
 }

@@ -20,6 +20,7 @@ export function ChartColumns({
         <Touchable
           key={columnIndex}
           aria-label={label}
+          accessibilityState={{ selected: columnIndex === selectedIndex }}
           onPress={() => onSelect(columnIndex === selectedIndex ? null : columnIndex)}
           style={styles.column}
         />

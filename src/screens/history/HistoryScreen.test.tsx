@@ -41,6 +41,14 @@ describe('zone chart', () => {
     expect(screen.getByLabelText('20 minutes in zone 2')).toBeVisible();
   });
 
+  test('marks a touched bar as selected', async () => {
+    await openHistory({ rides: buildRides(['2027-05-12']) });
+
+    await pressControl(/^Wednesday,? 12 May: 1 ride/);
+
+    expect(screen.getByRole('button', { name: /^Wednesday,? 12 May: 1 ride/ })).toBeSelected();
+  });
+
   test('shows the whole period after a second touch on the bar', async () => {
     await openHistory({ rides: buildRides(['2027-05-10', '2027-05-12']) });
     await pressControl(/^Wednesday,? 12 May: 1 ride/);

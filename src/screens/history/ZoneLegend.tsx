@@ -44,7 +44,14 @@ export function ZoneLegend({ zoneDurations }: { zoneDurations: ZoneDuration[] })
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 6 },
-  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 8 },
-  entry: { flexGrow: 1, flexShrink: 1, minWidth: 45, alignItems: 'center' },
+  group: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    gap: 8,
+  },
+  // With `flexGrow` here, Yoga measures each group at the full width and reserves two lines.
+  entry: { flexShrink: 1, minWidth: 45, alignItems: 'center' },
   swatch: { alignSelf: 'stretch', height: 5, borderRadius: 3, marginBottom: 4 },
 });

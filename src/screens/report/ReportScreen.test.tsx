@@ -45,13 +45,21 @@ test('ignores a press while the PDF is rendering', async () => {
   expect(renderPdf).toHaveBeenCalledTimes(1);
 });
 
-test('shows a failure until a retry succeeds', async () => {
+test('shows a failed write', async () => {
+  const { device } = await renderReport();
+  device.fileSharing.isFailing = true;
+
+  await pressControl('Share PDF');
+
+  expect(screen.getByText(/couldn’t make the PDF/)).toBeVisible();
+});
+
+test('clears the failure when a retry succeeds', async () => {
   const { device } = await renderReport();
   device.fileSharing.isFailing = true;
   await pressControl('Share PDF');
-  expect(screen.getByText(/couldn’t make the PDF/)).toBeVisible();
-
   device.fileSharing.isFailing = false;
+
   await pressControl('Share PDF');
 
   expect(screen.queryByText(/couldn’t make the PDF/)).toBeNull();

@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -11,6 +11,7 @@ import { RowContent, type RowContentProps } from '../../components/RowContent';
 import type { HealthSyncError } from '../../domain/healthSync';
 import type { Ride } from '../../domain/ride';
 import { useAction } from '../../hooks/useAction';
+import { useHealthStoreAction } from '../../hooks/useHealthStoreAction';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 
@@ -37,18 +38,10 @@ function describeSyncState(ride: Ride, storeName: string, isSavingOn: boolean): 
   return { icon: TriangleAlert, tone: 'warning', title, subtitle };
 }
 
-function HealthStoreButton({ error }: { error: HealthSyncError | null }): ReactNode {
-  const { healthSync, systemSettings } = useServices();
-  const { runAction: openHealthPage } = useAction(() => systemSettings.openPage('health'));
-  const canInstall = error === 'unavailable' && Platform.OS === 'android';
-  if (error !== 'denied' && !canInstall) return null;
-  const label = `${canInstall ? 'Get' : 'Open'} ${healthSync.displayName}`;
-  return <Button label={label} variant="text" style={styles.button} onPress={openHealthPage} />;
-}
-
 export function HealthSyncCard({ ride }: { ride: Ride }): ReactNode {
   const { healthSync } = useServices();
   const { healthSaveOn } = useProfile();
+  const storeAction = useHealthStoreAction(ride.healthSyncError);
   const sending = useAction(() => healthSync.resendRide(ride.id));
   return (
     <Card style={styles.card}>
@@ -71,7 +64,7 @@ export function HealthSyncCard({ ride }: { ride: Ride }): ReactNode {
             isBusy={sending.isRunning}
             onPress={sending.runAction}
           />
-          <HealthStoreButton error={ride.healthSyncError} />
+          {storeAction && <Button variant="text" style={styles.button} {...storeAction} />}
         </View>
       )}
     </Card>

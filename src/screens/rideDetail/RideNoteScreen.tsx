@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { navigateBack } from '../../components/NavigationBar';
 import { getNoteError, NoteField } from '../../components/NoteField';
-import { Notice } from '../../components/Notice';
+import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { normalizeNote, type Ride } from '../../domain/ride';
@@ -24,11 +23,6 @@ function RideNoteEditor({ ride }: { ride: Ride }): ReactNode {
     setIsSaved(true);
   });
 
-  // The guard releases the screen only in the render after the save.
-  useEffect(() => {
-    if (isSaved) navigateBack();
-  }, [isSaved]);
-
   return (
     <Screen
       title="How was it?"
@@ -41,14 +35,9 @@ function RideNoteEditor({ ride }: { ride: Ride }): ReactNode {
         />
       }
     >
-      {saving.hasFailed && (
-        <Notice
-          tone="danger"
-          message="We couldn’t save your note. Free up some space on your phone, then try again."
-        />
-      )}
+      {saving.hasFailed && <SaveFailureNotice subject="your note" />}
       <NoteField value={text} onChangeText={setText} autoFocus />
-      <UnsavedChangesGuard hasChanges={text.trim() !== storedText} />
+      <UnsavedChangesGuard hasChanges={text.trim() !== storedText} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import type { Ride } from '../../domain/ride';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../theme/colors';
 
 export function ShareRideRow({ ride }: { ride: Ride }): ReactNode {
-  const colors = useColors();
   const { rideExport } = useServices();
   const sharing = useAction(() => rideExport.shareTcx(ride));
   const contents = ride.distanceM === null ? 'heart rate and note' : 'route, heart rate and note';
@@ -19,10 +17,8 @@ export function ShareRideRow({ ride }: { ride: Ride }): ReactNode {
         icon={Share}
         title="Share this ride"
         subtitle={`A TCX file for Strava or Garmin Connect. It contains your ${contents}.`}
-        onPress={() => sharing.runAction()}
-        {...(sharing.isRunning && {
-          trailing: <ActivityIndicator aria-label="Preparing the file" color={colors.accent} />,
-        })}
+        isBusy={sharing.isRunning}
+        onPress={sharing.runAction}
       />
       {sharing.hasFailed && (
         <View style={styles.notice}>

@@ -21,10 +21,8 @@ test('only vibrates while audioOn is false', async () => {
 
   await pressControl(/^Signal lost/);
 
-  expect([device.audioOutput.playedCues, device.hapticOutput.playedPatterns]).toEqual([
-    [],
-    ['signalLost'],
-  ]);
+  expect(device.audioOutput.playedCues).toEqual([]);
+  expect(device.hapticOutput.playedPatterns).toEqual(['signalLost']);
 });
 
 test("plays the 'upperLimit' cue for a rider with a limit", async () => {

@@ -6,6 +6,7 @@ import { SaveFailureNotice } from '../../components/SaveFailureNotice';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { HealthSyncError } from '../../domain/healthSync';
 import { useAction } from '../../hooks/useAction';
+import { useHealthStoreAction } from '../../hooks/useHealthStoreAction';
 import { useServices } from '../../hooks/useServices';
 import { CARD_GAP } from '../../theme/layout';
 
@@ -36,36 +37,23 @@ export function HealthSavingRow({ isOn, onDisable }: HealthSavingRowProps): Reac
   );
 }
 
-function HealthErrorNotice({ error }: { error: HealthSyncError }): ReactNode {
-  const { healthSync, systemSettings } = useServices();
-  const { runAction: openHealthPage } = useAction(() => systemSettings.openPage('health'));
-  const storeName = healthSync.displayName;
+function describeError(error: HealthSyncError, storeName: string): string {
   switch (error) {
     case 'denied':
-      return (
-        <Notice
-          tone="warning"
-          message={`Allow this app to save workouts in ${storeName}, then turn this on again.`}
-          action={{ label: `Open ${storeName}`, onPress: openHealthPage }}
-        />
-      );
+      return `Allow this app to save workouts in ${storeName}, then turn this on again.`;
     case 'unavailable':
-      // Only Android's health store can be installed.
-      return Platform.OS === 'android' ? (
-        <Notice
-          tone="warning"
-          message={`${storeName} is missing or out of date on this phone.`}
-          action={{ label: `Get ${storeName}`, onPress: openHealthPage }}
-        />
-      ) : (
-        <Notice
-          tone="warning"
-          message={`${storeName} isn’t available on this phone. Your rides are still saved here.`}
-        />
-      );
+      return Platform.OS === 'android'
+        ? `${storeName} is missing or out of date on this phone.`
+        : `${storeName} isn’t available on this phone. Your rides are still saved here.`;
     case 'writeFailed':
-      return <Notice tone="warning" message={`${storeName} didn’t answer. Please try again.`} />;
+      return `${storeName} didn’t answer. Please try again.`;
   }
+}
+
+function HealthErrorNotice({ error }: { error: HealthSyncError }): ReactNode {
+  const message = describeError(error, useServices().healthSync.displayName);
+  const action = useHealthStoreAction(error);
+  return <Notice tone="warning" message={message} action={action ?? undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -54,13 +54,21 @@ describe('cues and units', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 
-  test('keeps the switch unchanged and shows a message when the write fails', async () => {
+  test('keeps the switch unchanged when the write fails', async () => {
     const { device } = await openSettings();
     device.setDiskFull(true);
 
     await pressControl('Audio cues', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Audio cues' })).toBeChecked();
+  });
+
+  test('shows a message when the write fails', async () => {
+    const { device } = await openSettings();
+    device.setDiskFull(true);
+
+    await pressControl('Audio cues', 'switch');
+
     expect(screen.getByText(/^We couldn’t save that change/)).toBeVisible();
   });
 });
