@@ -6,9 +6,9 @@ import { useColors, type Tone } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/layout';
 import { Button } from './Button';
 import { Card } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface DialogProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -37,7 +37,6 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const guardStyle = useDoubleTapGuard();
   const paddingVertical = Math.max(insets.top, insets.bottom) + SCREEN_MARGIN;
 
   // An open keyboard would cover the buttons.
@@ -66,12 +65,13 @@ export function Dialog({
           <Text color="textSecondary">{message}</Text>
           {children}
           <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={tone === 'danger' ? 'destructive' : 'primary'}
-              style={guardStyle}
-              onPress={onConfirm}
-            />
+            <DoubleTapGuard>
+              <Button
+                label={confirmLabel}
+                variant={tone === 'danger' ? 'destructive' : 'primary'}
+                onPress={onConfirm}
+              />
+            </DoubleTapGuard>
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </View>
         </Card>

@@ -17,6 +17,8 @@ import { WeekRings } from './WeekRings';
 
 /** The height of everything on Home but the ring. */
 const SURROUNDING_HEIGHT = 640;
+/** The ring shrinks by this much to fit the confetti around it. */
+const CONFETTI_SPACE = 28;
 
 function describeProgress({ met, goalSec, secInTarget }: DailyTotal): string {
   if (met) return 'Goal reached. Well done!';
@@ -30,7 +32,8 @@ export function GoalCard(): ReactNode {
   const profile = useProfile();
   const today = useToday();
   const total = useDailyTotal(today);
-  const ringSize = clamp(useSafeAreaFrame().height - SURROUNDING_HEIGHT, 176, 260);
+  const freeHeight = useSafeAreaFrame().height - SURROUNDING_HEIGHT;
+  const ringSize = clamp(total.met ? freeHeight - CONFETTI_SPACE : freeHeight, 176, 260);
   const targetBand = getProfileTargetBand(profile, today);
   const minutesInTarget = toWholeMinutes(total.secInTarget);
 

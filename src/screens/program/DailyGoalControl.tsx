@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { ButtonProps } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Text } from '../../components/Text';
-import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useProfile } from '../../hooks/useProfile';
 import { SaveProgramButton } from './SaveProgramButton';
 
@@ -16,7 +16,6 @@ export function DailyGoalControl({
   ...buttonProps
 }: DailyGoalControlProps): ReactNode {
   const { dailyGoalMin } = useProfile();
-  const guardStyle = useDoubleTapGuard();
   const confirmation = `Your daily goal matches the plan: ${suggestedMin} min`;
   if (dailyGoalMin === suggestedMin) {
     return (
@@ -30,13 +29,18 @@ export function DailyGoalControl({
       <Text variant="secondary" color="textSecondary" align="center">
         Your daily goal is {dailyGoalMin} min
       </Text>
-      <SaveProgramButton
-        {...buttonProps}
-        label={`Set goal to ${suggestedMin} min`}
-        style={guardStyle}
-        changes={{ dailyGoalMin: suggestedMin }}
-        onSaved={() => AccessibilityInfo.announceForAccessibility(confirmation)}
-      />
+      <DoubleTapGuard style={styles.action}>
+        <SaveProgramButton
+          {...buttonProps}
+          label={`Set goal to ${suggestedMin} min`}
+          changes={{ dailyGoalMin: suggestedMin }}
+          onSaved={() => AccessibilityInfo.announceForAccessibility(confirmation)}
+        />
+      </DoubleTapGuard>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { gap: 8 },
+});
