@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { AxisLabels } from '../../components/chart/AxisLabels';
 import { ChartFrame } from '../../components/chart/ChartFrame';
 import { Text } from '../../components/Text';
-import { formatCount, toWholeMinutes } from '../../domain/format';
+import { formatCount, formatWholeMinutes, toWholeMinutes } from '../../domain/format';
 import { calculateIntervalTotals, getPeriodRange } from '../../domain/history';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useRides } from '../../hooks/useRides';
@@ -48,7 +48,7 @@ export function TrendCard(): ReactNode {
   );
   const columnLabels = totals.map(
     ({ range, secInTarget }) =>
-      `${formatRangeLabel(range)}: ${formatCount(toWholeMinutes(secInTarget), 'minute')} in your zone`,
+      `${formatRangeLabel(range)}: ${formatWholeMinutes(secInTarget)} in your zone`,
   );
   const axis = createMinuteAxis(weeklyMinutes, CHART_HEIGHT);
   const shownIndex = selectedIndex ?? totals.length - 1;

@@ -1,4 +1,4 @@
-import { formatCount, toWholeMinutes } from '../../domain/format';
+import { formatCount, formatWholeMinutes, toWholeMinutes } from '../../domain/format';
 import type { RangeTotal, ZoneDuration } from '../../domain/history';
 import { BELOW_ZONES_COLOR, ZONE_COLORS } from '../../theme/colors';
 
@@ -7,7 +7,7 @@ export function getZoneColor(zone: ZoneDuration['zone']): string {
 }
 
 export function describeZoneDuration({ zone, durationSec }: ZoneDuration): string {
-  const minutes = formatCount(toWholeMinutes(durationSec), 'minute');
+  const minutes = formatWholeMinutes(durationSec);
   return zone === null ? `${minutes} below zone 1` : `${minutes} in zone ${zone}`;
 }
 

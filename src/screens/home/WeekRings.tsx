@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ProgressRing } from '../../components/ProgressRing';
 import { WeekdayRow } from '../../components/WeekdayRow';
-import { formatCount, toWholeMinutes } from '../../domain/format';
+import { formatWholeMinutes } from '../../domain/format';
 import { getWeekRange } from '../../domain/localDate';
 import { useDailyTotals } from '../../hooks/useDailyTotal';
 import { useServices } from '../../hooks/useServices';
@@ -14,7 +14,7 @@ export function WeekRings(): ReactNode {
   const { dateFormatter } = useServices();
   const today = useToday();
   const days = useDailyTotals(getWeekRange(today)).map(({ date, secInTarget, goalSec, met }) => {
-    const minutes = `${formatCount(toWholeMinutes(secInTarget), 'minute')} in your zone`;
+    const minutes = `${formatWholeMinutes(secInTarget)} in your zone`;
     const marker = (
       <ProgressRing progress={secInTarget / goalSec} size={32} strokeWidth={4}>
         {met && <Check color={colors.accent} size={16} strokeWidth={3.5} />}

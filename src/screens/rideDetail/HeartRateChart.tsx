@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { Circle, Line, Rect } from 'react-native-svg';
 import { ChartFrame } from '../../components/chart/ChartFrame';
-import { formatCount, toWholeMinutes } from '../../domain/format';
+import { formatCount, formatWholeMinutes } from '../../domain/format';
 import type { HrReadout, HrSegment } from '../../domain/hrChart';
 import { getRideTargetBand, type Ride } from '../../domain/ride';
 import { getRideElapsedSec } from '../../domain/rideTimeline';
@@ -22,16 +22,12 @@ interface HeartRateChartProps {
   onTouch: (rideSec: number | null) => void;
 }
 
-function describeMinutes(durationSec: number): string {
-  return formatCount(toWholeMinutes(durationSec), 'minute');
-}
-
 function describeChart(ride: Ride, bpms: number[]): string {
   return [
     `Heart rate from ${Math.min(...bpms)} to ${Math.max(...bpms)} bpm`,
-    `${describeMinutes(ride.secInTarget)} in your zone`,
-    `${describeMinutes(ride.secLow)} below`,
-    `${describeMinutes(ride.secHigh)} above`,
+    `${formatWholeMinutes(ride.secInTarget)} in your zone`,
+    `${formatWholeMinutes(ride.secLow)} below`,
+    `${formatWholeMinutes(ride.secHigh)} above`,
     formatCount(ride.pauses.length, 'pause'),
   ].join(', ');
 }
