@@ -14,7 +14,7 @@ interface ConfiguredLaunchOptions
   profile?: Partial<Profile>;
 }
 
-function createAppDriver(page: Page) {
+function createAppDriver(page: Page, pageErrors: string[]) {
   async function waitForEnvironment() {
     await page.waitForFunction(() => globalThis.devEnvironment !== undefined, null, { timeout: 0 });
   }
@@ -48,6 +48,7 @@ function createAppDriver(page: Page) {
 
   return {
     page,
+    pageErrors,
     waitForEnvironment,
     launchNewInstall,
     runInApp,
@@ -126,25 +127,27 @@ function createAppDriver(page: Page) {
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
-/** Every test also fails on a console error, an uncaught exception or a request to another origin. */
-export const test = baseTest.extend<{ app: AppDriver; pageErrors: string[] }>({
-  async pageErrors({ page, baseURL }, provideFixture) {
-    const pageErrors: string[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error') pageErrors.push(message.text());
-    });
-    page.on('request', (request) => {
-      const { protocol, origin } = new URL(request.url());
-      if (protocol !== 'data:' && origin !== baseURL) {
-        pageErrors.push(`Request to another origin: ${request.url()}`);
-      }
-    });
-    await provideFixture(pageErrors);
-    expect(pageErrors).toEqual([]);
-  },
+/** Collects console errors, uncaught exceptions and requests to another origin. */
+function collectPageErrors(page: Page, appOrigin: string) {
+  const pageErrors: string[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') pageErrors.push(message.text());
+  });
+  page.on('request', (request) => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol !== 'data:' && origin !== appOrigin) {
+      pageErrors.push(`Request to another origin: ${request.url()}`);
+    }
+  });
+  return pageErrors;
+}
 
-  async app({ page, pageErrors: _pageErrors }, provideFixture) {
-    await provideFixture(createAppDriver(page));
+/** Every test also fails when `app.pageErrors` is not empty at its end. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  async app({ page, baseURL }, provideFixture) {
+    const pageErrors = collectPageErrors(page, baseURL);
+    await provideFixture(createAppDriver(page, pageErrors));
+    expect(pageErrors).toEqual([]);
   },
 });
