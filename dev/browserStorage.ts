@@ -46,7 +46,7 @@ function addFileDialogs(
   };
 }
 
-export async function openStorage(ports: FakePorts): Promise<DevStorage> {
+export async function openBrowserStorage(ports: FakePorts): Promise<DevStorage> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
   const appDatabase = openSqlJsDatabase(sqlJs, await get<Uint8Array>(DATABASE_KEY));
   const { fileSharing, pdfRenderer } = ports;

@@ -65,6 +65,15 @@ async function applySeed(ports: FakePorts, database: Database, seed: DevSeed): P
   setPermissions(ports, 'granted');
 }
 
+async function openStorage(ports: FakePorts): Promise<DevStorage> {
+  if (Platform.OS === 'web') {
+    const { openBrowserStorage } = await import('./browserStorage');
+    return openBrowserStorage(ports);
+  }
+  const { openPhoneStorage } = await import('./phoneStorage');
+  return openPhoneStorage();
+}
+
 function startSimulation({ clock, strapSource, watch }: FakePorts): void {
   const sequence = buildBpmSequence(SCENARIOS['Everyday ride']);
   strapSource.playSequence(sequence);
@@ -84,9 +93,6 @@ export async function createDevEnvironment(options: DevOptions): Promise<DevEnvi
   ports.strapSource.batteryPercent = 70;
   if (!automation) ports.logger.logError = console.error;
 
-  const { openStorage } = await (Platform.OS === 'web'
-    ? import('./browserStorage')
-    : import('./phoneStorage'));
   const storage = await openStorage(ports);
   const { database } = storage;
   await loadPhoneState(ports, storage);

@@ -22,7 +22,7 @@ const sqlite: SqliteClient = {
 };
 
 /** Hermes cannot run sql.js, so a development build uses the real database and file adapters. */
-export async function openStorage(): Promise<DevStorage> {
+export async function openPhoneStorage(): Promise<DevStorage> {
   return {
     database: createDrizzleDatabase(await openAppConnection(sqlite)),
     filePorts: {

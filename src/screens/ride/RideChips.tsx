@@ -73,7 +73,7 @@ function SensorChip(): ReactNode {
       aria-label={hasLowBattery ? `Sensor, ${label}, battery low` : `Sensor, ${label}`}
       accessibilityHint="Opens Sensors"
       onPress={() => router.navigate('/sensors')}
-      style={[styles.button, styles.sensorButton]}
+      style={[styles.button, !isCompact && styles.labelledSensorButton]}
     >
       <Chip
         icon={connectedName === undefined ? BluetoothSearching : connectedIcon}
@@ -117,8 +117,14 @@ const styles = StyleSheet.create({
     marginBottom: -12,
     zIndex: 1,
   },
-  button: { minWidth: RIDE_TOUCH_SIZE, minHeight: RIDE_TOUCH_SIZE, justifyContent: 'center' },
-  sensorButton: { flex: 1 },
+  button: {
+    flexGrow: 1,
+    minWidth: RIDE_TOUCH_SIZE,
+    minHeight: RIDE_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  // Takes the free space of its line, and truncates a long name instead of wrapping the row.
+  labelledSensorButton: { flexGrow: 100, flexBasis: 0 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../components/useAnimatedNumber';
@@ -19,7 +18,10 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
   const offsetText =
     bpm === null ? 'No reading' : formatTargetOffset(getOffsetFromRange(bpm, targetBand));
   const targetX = (width * (targetZone - 0.5)) / ZONES.length;
-  const markerX = bpm === null ? targetX : width * getRulerPosition(zoneBands, bpm);
+  const bpmX = bpm === null ? targetX : width * getRulerPosition(zoneBands, bpm);
+  // The label and the pointer share one animation, because each one ends with a React commit.
+  const animatedBpmX = useAnimatedNumber(bpmX, { durationMs: 400 });
+  const animatedTargetX = useAnimatedNumber(targetX, { durationMs: 0 });
 
   return (
     <View
@@ -30,7 +32,7 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
     >
       {/* Keeps its height without a reading, so that the layout does not shift. */}
       <View style={bpm === null && styles.hidden}>
-        <CenteredAt x={markerX} rulerWidth={width}>
+        <CenteredAt x={animatedBpmX} rulerWidth={width}>
           <View
             style={[
               styles.marker,
@@ -43,7 +45,7 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
             </RideText>
           </View>
         </CenteredAt>
-        <CenteredAt x={markerX} rulerWidth={width}>
+        <CenteredAt x={animatedBpmX} rulerWidth={width}>
           <View style={[styles.pointer, { borderTopColor: colors.text }]} />
         </CenteredAt>
       </View>
@@ -66,7 +68,7 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
           );
         })}
       </View>
-      <CenteredAt x={targetX} rulerWidth={width}>
+      <CenteredAt x={animatedTargetX} rulerWidth={width}>
         <RideText variant={isCompact ? 'secondaryBold' : 'bodyBold'}>
           {formatBpmRange(targetBand)}
         </RideText>
@@ -76,16 +78,20 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
 }
 
 interface CenteredAtProps {
-  x: number;
+  x: Animated.Value;
   rulerWidth: number;
   children: ReactNode;
 }
 
-/** Slides `children` to be centered on `x`, as far as the ends of the ruler allow. */
+/** Centers `children` on `x`, as far as the ends of the ruler allow. */
 function CenteredAt({ x, rulerWidth, children }: CenteredAtProps): ReactNode {
   const [{ width }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
-  const translateX = useAnimatedNumber(clamp(x - width / 2, 0, rulerWidth - width), {
-    durationMs: 400,
+  // At least 1, because the input range must not be empty before the first layout.
+  const maxTranslateX = Math.max(1, rulerWidth - width);
+  const translateX = x.interpolate({
+    inputRange: [width / 2, width / 2 + maxTranslateX],
+    outputRange: [0, maxTranslateX],
+    extrapolate: 'clamp',
   });
   return (
     <Animated.View
