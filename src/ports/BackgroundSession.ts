@@ -9,7 +9,7 @@ export interface BackgroundSession {
    * Called for each sample while riding. Where the process can be suspended between samples, it
    * extends the background time and postpones a "signal lost" notification.
    */
-  extendSession(): void;
+  extendSession(options: { isAudible: boolean }): void;
   /** Cancels that notification. Called when the signal-lost cue plays and on pause. */
   cancelSignalLostFallback(): void;
   /** Idempotent. Also stops a session that a killed process left behind. */

@@ -19,7 +19,7 @@ async function startFixture({ hasLocationUpdates = false } = {}) {
 
   async function sendSamples(durationSec) {
     for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
-      session.extendSession();
+      session.extendSession({ isAudible: true });
       await clock.advanceTime(1);
     }
   }
@@ -51,7 +51,7 @@ test('renews the background task once per 5 s of samples', async () => {
 
 test('ends the background task with the session', async () => {
   const { backgroundService, session } = await startFixture();
-  session.extendSession();
+  session.extendSession({ isAudible: true });
 
   await session.stopSession();
 
@@ -62,7 +62,7 @@ describe('the signal-lost notification', () => {
   test('is delivered 20 s after the last sample', async () => {
     const { getTitlesAfter, session } = await startFixture();
 
-    session.extendSession();
+    session.extendSession({ isAudible: true });
 
     expect(await getTitlesAfter(20)).toEqual(['Heart rate signal lost']);
   });
@@ -81,7 +81,7 @@ describe('the signal-lost notification', () => {
     ['startSession', { hasLocationUpdates: true }],
   ])('is canceled by %s directly after a sample', async (methodName, options) => {
     const { getTitlesAfter, session } = await startFixture();
-    session.extendSession();
+    session.extendSession({ isAudible: true });
 
     session[methodName](options);
 
@@ -90,10 +90,10 @@ describe('the signal-lost notification', () => {
 
   test('is scheduled again by the first sample after a cancellation', async () => {
     const { getTitlesAfter, session } = await startFixture();
-    session.extendSession();
+    session.extendSession({ isAudible: true });
     session.cancelSignalLostFallback();
 
-    session.extendSession();
+    session.extendSession({ isAudible: true });
 
     expect(await getTitlesAfter(20)).toEqual(['Heart rate signal lost']);
   });
@@ -102,7 +102,7 @@ describe('the signal-lost notification', () => {
     const { getTitlesAfter, notifications, session } = await startFixture();
     notifications.permission = BLOCKED;
 
-    session.extendSession();
+    session.extendSession({ isAudible: true });
 
     expect(await getTitlesAfter(20)).toEqual([]);
   });

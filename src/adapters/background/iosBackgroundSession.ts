@@ -31,7 +31,7 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
   let canBeSuspended = false;
   let lastRenewalMs = -Infinity;
 
-  async function renewSession(): Promise<void> {
+  async function renewSession(isAudible: boolean): Promise<void> {
     await startBackgroundTask(backgroundService);
     const { granted } = await notifications.getPermissionsAsync();
     if (!granted) return;
@@ -41,7 +41,7 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
       content: {
         title: 'Heart rate signal lost',
         body: 'Check your strap or watch when it is safe to stop.',
-        sound: true,
+        sound: isAudible,
       },
       trigger: {
         type: notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
@@ -64,12 +64,12 @@ export function createIosBackgroundSession(dependencies: Dependencies): Backgrou
       else await cancelFallback();
     },
 
-    extendSession() {
+    extendSession({ isAudible }) {
       const nowMs = clock.getMonotonicMs();
       if (!canBeSuspended || nowMs - lastRenewalMs < RENEWAL_INTERVAL_MS) return;
       lastRenewalMs = nowMs;
       queue
-        .runTask(renewSession)
+        .runTask(() => renewSession(isAudible))
         .catch((error) => logger.logError('Failed to extend the background session', error));
     },
 

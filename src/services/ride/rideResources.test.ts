@@ -171,6 +171,16 @@ describe('background session', () => {
     expect(device.backgroundSession.hasSignalLostFallback).toBe(true);
   });
 
+  test('makes the fallback silent while muted', async () => {
+    const ride = await startTestRide();
+    const extendSpy = jest.spyOn(ride.device.backgroundSession, 'extendSession');
+
+    ride.recorder.setMuted(true);
+    await ride.sendBpm(108, 1);
+
+    expect(extendSpy).toHaveBeenLastCalledWith({ isAudible: false });
+  });
+
   test('cancels the fallback when the signal-lost cue plays', async () => {
     const { device, sendBpm } = await startRideWith(denyLocation);
 

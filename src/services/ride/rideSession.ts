@@ -101,7 +101,9 @@ export function createRideSession(
 
   function handleReading(bpm: number): void {
     coach.addReading(bpm);
-    if (!unsavedRide.getRecording().isPaused()) backgroundSession.extendSession();
+    if (!unsavedRide.getRecording().isPaused()) {
+      backgroundSession.extendSession({ isAudible: getProfile().audioOn && !isMuted() });
+    }
     advanceAfterSample();
   }
 
