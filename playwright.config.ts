@@ -18,7 +18,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screenshots', testDir: 'e2e/states', use: { deviceScaleFactor: 2 }, teardown: 'readme-picture' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/states',
+      use: { deviceScaleFactor: 2 },
+      teardown: 'readme-picture',
+    },
     { name: 'readme-picture', testDir: 'e2e', testMatch: 'readmePicture.teardown.ts' },
   ],
   webServer: {

@@ -93,7 +93,8 @@ function insertRide(
 /** Inserts four synthetic rides for each of the `weekCount` weeks before today. */
 export function seedHistory(options: SeedOptions): void {
   for (let weekIndex = 0; weekIndex < options.weekCount; weekIndex++) {
-    for (const dayOffset of RIDE_DAY_OFFSETS)
-      {insertRide(options, weekIndex * DAYS_PER_WEEK + dayOffset);}
+    for (const dayOffset of RIDE_DAY_OFFSETS) {
+      insertRide(options, weekIndex * DAYS_PER_WEEK + dayOffset);
+    }
   }
 }

@@ -12,7 +12,9 @@ const SCREENSHOT_PATHS = [
 
 test('compose the README picture', async ({ page }) => {
   test.skip(!SCREENSHOT_PATHS.every(existsSync), 'A filtered run omitted a required screenshot');
-  const images = SCREENSHOT_PATHS.map((path) => `<img src="data:image/png;base64,${readFileSync(path, 'base64')}">`);
+  const images = SCREENSHOT_PATHS.map(
+    (path) => `<img src="data:image/png;base64,${readFileSync(path, 'base64')}">`,
+  );
   await page.setContent(`
     <style>
       main { display: flex; gap: 14px; width: max-content; padding: 14px; background: #d8dbd4 }

@@ -51,6 +51,13 @@ async function waitForLayout(page: Page) {
   });
 }
 
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  // Chromium omits the change event when a pending render reads the media query first.
+  await waitForLayout(page);
+  await page.emulateMedia({ colorScheme });
+  await waitForLayout(page);
+}
+
 /** Applies what a phone does at a system text size of 200%, which a browser ignores. */
 async function enlargeText(page: Page) {
   const scalesByFontSize = Array.from({ length: 400 }, (_, fontSize) => getMaxFontScale(fontSize));
@@ -98,7 +105,7 @@ async function extendViewport(page: Page, phone: Phone) {
 
 async function saveScreenshots(page: Page, name: string, phone: Phone, smallPhone: Phone) {
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await saveScreenshot(page, `${name}.${colorScheme}`);
   }
   await emulatePhone(page, smallPhone);
@@ -116,8 +123,7 @@ async function saveScreenshots(page: Page, name: string, phone: Phone, smallPhon
 
 async function expectAccessiblePage(page: Page) {
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
-    await waitForLayout(page);
+    await setColorScheme(page, colorScheme);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -143,9 +149,10 @@ export function defineScreenState(
       ? [NOTCHED_LANDSCAPE, SMALL_LANDSCAPE]
       : [NOTCHED_PHONE, SMALL_PHONE];
     await emulatePhone(page, phone);
+    await page.emulateMedia({ colorScheme: COLOR_SCHEMES[0] });
     await openState(app);
-    if (testInfo.project.name === 'screenshots')
-      {await saveScreenshots(page, name, phone, smallPhone);}
-    else await expectAccessiblePage(page);
+    if (testInfo.project.name === 'screenshots') {
+      await saveScreenshots(page, name, phone, smallPhone);
+    } else await expectAccessiblePage(page);
   });
 }

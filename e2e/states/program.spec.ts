@@ -68,7 +68,7 @@ defineScreenState('program--save-failure', async (app) => {
 
 defineScreenState('program--start-date', async (app) => {
   await app.launchConfigured({ path: '/program-start' });
-  await app.pickDate('First day', '2027-05-17');
+  await app.pickDate('Start date', '2027-05-17');
   await app.expectText(/^Start on /);
 });
 

@@ -60,7 +60,7 @@ defineScreenState('ride--stopped', async (app) => {
   await startRideInZone(app);
   await app.runInApp(({ ports }) => (ports.locationSource.speedMps = 0));
   await app.sendBpm(91, 20);
-  await app.expectText('Stopped');
+  await app.expectText('Stopped · still recording');
 });
 
 defineScreenState('ride--no-signal', async (app) => {

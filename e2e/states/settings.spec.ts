@@ -8,7 +8,7 @@ async function scrollToText(app: AppDriver, text: RegExp) {
 
 defineScreenState('settings--default', async (app) => {
   await app.launchConfigured({ path: '/settings' });
-  await app.expectText('2 · 100–116');
+  await app.expectText('Zone 2 · 100–116');
 });
 
 defineScreenState('settings--save-failure', async (app) => {

@@ -59,7 +59,7 @@ defineScreenState('setup--medication', async (app) => {
 });
 
 defineScreenState('setup--doctor-range', async (app) => {
-  await openZonesStep(app, 'Doctor’s');
+  await openZonesStep(app, 'Doctor');
   await app.fillField('Lowest', '90');
   await app.fillField('Highest', '110');
   await app.fillField('Upper limit', '125');
@@ -67,7 +67,7 @@ defineScreenState('setup--doctor-range', async (app) => {
 });
 
 defineScreenState('setup--doctor-range-error', async (app) => {
-  await openZonesStep(app, 'Doctor’s');
+  await openZonesStep(app, 'Doctor');
   await app.fillField('Lowest', '110');
   await app.fillField('Highest', '90');
   await app.pressControl('Continue');
@@ -92,7 +92,7 @@ defineScreenState('setup--goal', openGoalStep);
 
 defineScreenState('setup--program-date', async (app) => {
   await openGoalStep(app);
-  await app.pressControl(/^Twelve-week program/, 'switch');
+  await app.pressControl(/^12-week program/, 'switch');
   await app.pickDate('Start date', '2027-05-17');
   await app.expectText('17 May 2027');
 });

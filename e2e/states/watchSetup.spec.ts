@@ -42,7 +42,7 @@ defineScreenState('watch-setup--timed-out', async (app) => {
 
 defineScreenState('watch-setup--receiving', async (app) => {
   await openWatchSetup(app);
-  await app.pressControl('Start my watch');
+  await app.pressControl('Open the watch app');
   await app.runInApp(({ ports }) => ports.watch.source.setBpm(112));
   await app.advanceTime(1);
   await app.expectText('Receiving 112 bpm');

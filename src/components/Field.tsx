@@ -28,7 +28,7 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactNode {
+function FieldError({ message }: { message: string }): ReactNode {
   const colors = useColors();
   useAnnouncement(message);
   return (

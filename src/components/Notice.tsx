@@ -17,6 +17,7 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
 };
 
 interface NoticeProps {
+  title?: string;
   message: string;
   /** Warnings and errors are announced to screen readers. */
   tone?: Tone;
@@ -26,20 +27,24 @@ interface NoticeProps {
 
 /** An inline message beside the content that it concerns. */
 export function Notice({
+  title,
   message,
   tone = 'accent',
   icon: Icon = TONE_ICONS[tone],
   action,
 }: NoticeProps): ReactNode {
   const colors = useColors();
-  useAnnouncement(tone === 'accent' ? undefined : message);
+  useAnnouncement(tone === 'accent' ? undefined : (title ?? message));
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}>
       <View>
         <Icon color={colors[tone]} size={24} />
       </View>
       <View style={styles.body}>
-        <Text>{message}</Text>
+        <View>
+          {title !== undefined && <Text variant="bodyBold">{title}</Text>}
+          <Text>{message}</Text>
+        </View>
         {action && <Button size="small" style={styles.action} {...action} />}
       </View>
     </View>

@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multilineInput: {
-    minHeight: 76,
-    maxHeight: 180,
+    minHeight: 132,
+    maxHeight: 220,
     paddingTop: 14,
     paddingBottom: 14,
     textAlignVertical: 'top',

@@ -37,12 +37,11 @@ function listZoneTotals(ride: Ride): ZoneTotal[] {
 /** `secInTarget` follows the zone state and the bars follow the bpm, so the two can differ. */
 function describeTargetDifference(ride: Ride): string | null {
   const differenceSec = ride.secInTarget - ride.secInZone[`z${ride.targetZoneAtRide}`];
-  const subject = `Your ${formatDuration(ride.secInTarget)} in zone`;
-  if (differenceSec > 0)
-    {return `${subject} includes ${formatDuration(differenceSec)} just outside your zone.`;}
-  if (differenceSec < 0)
-    {return `${subject} leaves out ${formatDuration(-differenceSec)} while your heart rate settled.`;}
-  return null;
+  if (differenceSec === 0) return null;
+  const duration = formatDuration(Math.abs(differenceSec));
+  return differenceSec > 0
+    ? `Near misses count too: your time includes ${duration} just outside your zone.`
+    : `Your time in zone leaves out ${duration} while your heart rate settled.`;
 }
 
 export function ZoneTotalsCard({ ride }: { ride: Ride }): ReactNode {

@@ -13,6 +13,8 @@ export interface LocaleSettings {
 export interface DateFormatter {
   /** Thursday 13 May */
   formatWeekdayDate(date: LocalDate): string;
+  /** Thu 13 May */
+  formatShortWeekdayDate(date: LocalDate): string;
   /** 13 May 2027 */
   formatFullDate(date: LocalDate): string;
   /** 22 Mar */
@@ -45,6 +47,7 @@ export function createDateFormatter({
 
   return {
     formatWeekdayDate: createFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    formatShortWeekdayDate: createFormat({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatFullDate: createFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatShortDate,
     formatDateRange: ({ startDate, endDate }) =>

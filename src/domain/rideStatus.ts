@@ -25,7 +25,7 @@ export interface RideStatusDisplay {
 
 /** Shared by the Ride screen and the watch. */
 export const RIDE_STATUS_DISPLAYS: Record<RideStatus, RideStatusDisplay> = {
-  reading: { state: 'none', title: 'Reading', advice: 'Finding your heart rate' },
+  reading: { state: 'none', title: 'Reading', advice: 'Just a moment' },
   noSignal: { state: 'none', title: 'No signal', advice: 'Your ride is still recording' },
   paused: { state: 'none', title: 'Paused', advice: 'Take your time' },
   inZone: { state: 'in', title: 'In zone', advice: 'Keep it steady' },
@@ -34,5 +34,5 @@ export const RIDE_STATUS_DISPLAYS: Record<RideStatus, RideStatusDisplay> = {
   low: { state: 'low', title: 'Low', advice: 'Add effort or lower assist' },
   lowNeutral: { state: 'low', title: 'Low', advice: 'Ride at your own pace' },
   warmingUp: { state: 'low', title: 'Low', advice: 'Warming up' },
-  stopped: { state: 'low', title: 'Low', advice: 'Stopped' },
+  stopped: { state: 'low', title: 'Low', advice: 'Stopped · still recording' },
 };

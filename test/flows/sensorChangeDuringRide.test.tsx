@@ -42,7 +42,7 @@ describe('switching source', () => {
     await openSensors();
     await pressControl(/^Watch/);
 
-    await pressControl('Start my watch');
+    await pressControl('Open the watch app');
     await app.advanceTime(1);
     await pressControl('Back to ride');
     await app.advanceTime(30);

@@ -59,6 +59,16 @@ test('ends the background task with the session', async () => {
 });
 
 describe('the signal-lost notification', () => {
+  test.each([true, false])('sets sound to isAudible %s', async (isAudible) => {
+    const { getTitlesAfter, notifications, session } = await startFixture();
+    const scheduleSpy = jest.spyOn(notifications, 'scheduleNotificationAsync');
+
+    session.extendSession({ isAudible });
+    await getTitlesAfter(1);
+
+    expect(scheduleSpy.mock.lastCall[0].content.sound).toBe(isAudible);
+  });
+
   test('is delivered 20 s after the last sample', async () => {
     const { getTitlesAfter, session } = await startFixture();
 

@@ -17,7 +17,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       kind="tab"
-      overline={dateFormatter.formatWeekdayDate(today)}
+      overline={dateFormatter.formatShortWeekdayDate(today)}
       title="Today"
       titleAction={<SensorChip />}
       footer={<Button label="Start ride" icon={Bike} size="large" onPress={startRide} />}

@@ -20,7 +20,7 @@ type Source = ZonesInput['source'];
 
 const SOURCE_OPTIONS = [
   { value: 'age', label: 'By age' },
-  { value: 'doctor', label: 'Doctor’s' },
+  { value: 'doctor', label: 'Doctor' },
   { value: 'rider', label: 'My own' },
 ] as const;
 

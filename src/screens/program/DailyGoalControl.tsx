@@ -27,7 +27,7 @@ export function DailyGoalControl({
   return (
     <>
       <Text variant="secondary" color="textSecondary" align="center">
-        Your daily goal is {dailyGoalMin} min
+        The plan suggests {suggestedMin} min a ride. Your goal is {dailyGoalMin}.
       </Text>
       <DoubleTapGuard style={styles.action}>
         <SaveProgramButton

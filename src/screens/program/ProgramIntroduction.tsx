@@ -19,7 +19,7 @@ export function ProgramIntroduction(): ReactNode {
   return (
     <Screen
       title={getProgramTitle(null)}
-      subtitle="A suggested plan that builds gently, from three short rides a week to five half hours."
+      subtitle="A suggested plan: from three 10-minute rides a week to five 30-minute rides."
       footer={<SaveProgramButton label="Start today" changes={resetProgram(today)} />}
     >
       <PlanChart progress={null} />

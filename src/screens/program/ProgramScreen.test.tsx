@@ -29,7 +29,7 @@ test('starts on a chosen date', async () => {
   await renderProgram();
 
   await pressControl('Choose a start date');
-  await pickDate('First day', '2027-05-17');
+  await pickDate('Start date', '2027-05-17');
   await pressControl('Start on 17 May');
 
   expect(screen.getByRole('heading', { name: 'Starts in 4 days' })).toBeVisible();

@@ -41,7 +41,7 @@ export function StartDateScreen(): ReactNode {
       }
     >
       <DateField
-        label="First day"
+        label="Start date"
         value={startDate}
         valueText={dateFormatter.formatWeekdayDate(startDate)}
         minDate={allowedRange.startDate}

@@ -73,8 +73,8 @@ export function ReportScreen(): ReactNode {
           stats={[
             { label: 'In zone', value: String(total.inTargetMin), unit: 'min' },
             { label: 'Rides', value: String(total.rideCount) },
-            { label: 'Avg bpm', value: formatBpm(total.avgHr) },
-            { label: 'Max bpm', value: formatBpm(total.maxHr) },
+            { label: 'Average', value: formatBpm(total.avgHr), unit: 'bpm' },
+            { label: 'Highest', value: formatBpm(total.maxHr), unit: 'bpm' },
           ]}
         />
       </Card>

@@ -29,7 +29,7 @@ export function ProfilePreview({ profile, isIncluded, onChange }: ProfilePreview
         isOn={isIncluded}
         onChange={onChange}
       />
-      <ListRow title="Target range" value={`${formatBpmRange(targetBand)} bpm`} />
+      <ListRow title="Target zone" value={`${formatBpmRange(targetBand)} bpm`} />
       <ListRow
         title="Upper limit"
         value={upperLimitBpm === null ? 'None' : `${upperLimitBpm} bpm`}

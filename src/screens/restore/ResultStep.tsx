@@ -22,16 +22,21 @@ export function ResultStep({ result, onPick }: ResultStepProps): ReactNode {
     <Screen
       title="Restore"
       footer={
-        <Button label="Done" onPress={hasProfile ? () => router.dismissTo('/') : navigateBack} />
+        <>
+          {!isComplete && <Button label="Choose a file" onPress={onPick} />}
+          <Button
+            label="Done"
+            variant={isComplete ? 'primary' : 'text'}
+            onPress={hasProfile ? () => router.dismissTo('/') : navigateBack}
+          />
+        </>
       }
     >
       <StateMessage
         icon={isComplete ? CircleCheck : TriangleAlert}
         tone={isComplete ? 'accent' : 'warning'}
         {...getResultText(result)}
-      >
-        {!isComplete && <Button label="Choose a file" variant="text" onPress={onPick} />}
-      </StateMessage>
+      />
     </Screen>
   );
 }

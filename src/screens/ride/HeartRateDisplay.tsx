@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bike from 'lucide-react-native/icons/bike';
 import Check from 'lucide-react-native/icons/check';
-import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pause from 'lucide-react-native/icons/pause';
@@ -23,9 +23,9 @@ const STATUS_ICONS: Record<RideStatus, LucideIcon> = {
   high: ArrowUp,
   aboveLimit: TriangleAlert,
   low: ArrowDown,
-  lowNeutral: Heart,
-  warmingUp: Heart,
-  stopped: Heart,
+  lowNeutral: Bike,
+  warmingUp: Bike,
+  stopped: Bike,
 };
 
 /** Metrics of the number font, in em. */

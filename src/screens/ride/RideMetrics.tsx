@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { getStatLabel, type Stat } from '../../components/StatRow';
 import type { RideSnapshot } from '../../domain/activeRide';
 import {
@@ -12,6 +18,10 @@ import {
 import { useProfile } from '../../hooks/useProfile';
 import { CARD_RADIUS } from '../../theme/layout';
 import { RideText, useRideTheme } from './RideTheme';
+import { hasRideWarning } from './RideWarning';
+
+/** In a lower window, a warning replaces speed and distance. */
+const MIN_HEIGHT_FOR_WARNING_AND_MOTION = 640;
 
 interface RideMetricsProps {
   snapshot: RideSnapshot;
@@ -22,6 +32,8 @@ export function RideMetrics({ snapshot, style }: RideMetricsProps): ReactNode {
   const { distanceM, movingSec, secInTarget, speedMps } = snapshot;
   const { colors, isCompact } = useRideTheme();
   const { units } = useProfile();
+  const { height } = useWindowDimensions();
+  const showsMotion = height >= MIN_HEIGHT_FOR_WARNING_AND_MOTION || !hasRideWarning(snapshot);
   return (
     <View
       style={[
@@ -35,10 +47,12 @@ export function RideMetrics({ snapshot, style }: RideMetricsProps): ReactNode {
         <Metric label="Time in zone" value={formatDuration(secInTarget)} />
         <Metric label="Ride time" value={formatDuration(movingSec)} />
       </View>
-      <View style={styles.row}>
-        <Metric label="Speed" value={formatSpeed(speedMps, units)} unit={SPEED_UNITS[units]} />
-        <Metric label="Distance" value={formatDistance(distanceM, units)} unit={units} />
-      </View>
+      {showsMotion && (
+        <View style={styles.row}>
+          <Metric label="Speed" value={formatSpeed(speedMps, units)} unit={SPEED_UNITS[units]} />
+          <Metric label="Distance" value={formatDistance(distanceM, units)} unit={units} />
+        </View>
+      )}
     </View>
   );
 }

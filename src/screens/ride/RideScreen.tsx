@@ -18,18 +18,20 @@ import { RideWarning } from './RideWarning';
 import { ZoneRuler } from './ZoneRuler';
 
 const MIN_REGULAR_LENGTH = 700;
+const MAX_REGULAR_FONT_SCALE = 1.2;
 const COMPACT_MARGIN = 12;
 
 export function RideScreen(): ReactNode {
   const activeRide = useActiveRide();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   if (activeRide.phase !== 'recording') return null;
 
   const { snapshot } = activeRide;
   const { state } = RIDE_STATUS_DISPLAYS[snapshot.status];
-  const isCompact = Math.max(width, height) < MIN_REGULAR_LENGTH;
+  const isCompact =
+    Math.max(width, height) < MIN_REGULAR_LENGTH || fontScale > MAX_REGULAR_FONT_SCALE;
   const padding = {
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, COMPACT_MARGIN),

@@ -4,7 +4,7 @@ import { RIDE_COLORS, type RideColors } from '../../theme/rideColors';
 
 interface RideTheme {
   colors: RideColors;
-  /** A small phone shrinks everything else to leave room for the bpm. */
+  /** With a small phone or large text, everything else shrinks to leave room for the bpm. */
   isCompact: boolean;
 }
 

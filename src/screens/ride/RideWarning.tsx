@@ -33,14 +33,20 @@ function getErrorMessage(snapshot: RideSnapshot): string | null {
   return null;
 }
 
+function getMissingAccess({ locationAccess }: RideSnapshot): MissingLocationAccess | null {
+  return locationAccess === 'granted' ? null : locationAccess;
+}
+
+export function hasRideWarning(snapshot: RideSnapshot): boolean {
+  return getErrorMessage(snapshot) !== null || getMissingAccess(snapshot) !== null;
+}
+
 /** Shows only the most serious problem, to keep the screen readable at a glance. */
 export function RideWarning({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
-  const { isCompact } = useRideTheme();
   const errorMessage = getErrorMessage(snapshot);
   if (errorMessage !== null) return <ErrorBanner message={errorMessage} />;
-  if (snapshot.locationAccess === null || snapshot.locationAccess === 'granted') return null;
-  // A small phone has no room for a hint that lasts the whole ride.
-  return isCompact ? null : <LocationBanner access={snapshot.locationAccess} />;
+  const missingAccess = getMissingAccess(snapshot);
+  return missingAccess && <LocationBanner access={missingAccess} />;
 }
 
 function ErrorBanner({ message }: { message: string }): ReactNode {

@@ -11,7 +11,7 @@ import { RideText, useRideTheme } from './RideTheme';
 const POINTER_SIZE = 9;
 
 export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
-  const { bpm, targetZone, zoneBands } = snapshot;
+  const { bpm, status, targetZone, zoneBands } = snapshot;
   const { colors, isCompact } = useRideTheme();
   const [{ width }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
   const targetBand = getZoneBand(zoneBands, targetZone);
@@ -30,8 +30,8 @@ export function ZoneRuler({ snapshot }: { snapshot: RideSnapshot }): ReactNode {
       aria-label={`${offsetText}. Target zone ${targetZone}, ${formatBpmRange(targetBand)} bpm`}
       onLayout={handleLayout}
     >
-      {/* Keeps its height without a reading, so that the layout does not shift. */}
-      <View style={bpm === null && styles.hidden}>
+      {/* Keeps its height while hidden, so that the layout does not shift. */}
+      <View style={(bpm === null || status === 'paused') && styles.hidden}>
         <CenteredAt x={animatedBpmX} rulerWidth={width}>
           <View
             style={[

@@ -27,7 +27,7 @@ export function RidePermissionsScreen(): ReactNode {
       <StateMessage
         icon={Bike}
         title="Almost ready to roll"
-        message="Your phone may ask about these. You can ride either way."
+        message="Next, your phone asks for the two permissions below. You can still ride without them."
       />
       <ListGroup>
         <ListRow

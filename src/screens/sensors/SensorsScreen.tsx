@@ -36,7 +36,8 @@ export function SensorsScreen(): ReactNode {
           <Notice
             icon={icon}
             tone={tone}
-            message={`${title}\n${message}`}
+            title={title}
+            message={message}
             action={discoveryButton ?? undefined}
           />
         ) : (

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Hint } from '../../components/Hint';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import type { NearbyStrap } from '../../domain/nearbyStrap';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import { useServices } from '../../hooks/useServices';
@@ -13,6 +14,7 @@ export function StrapList({ straps }: { straps: NearbyStrap[] }): ReactNode {
   const pairing = useScreenStore(store, (state) => state.pairing);
   return (
     <>
+      <Text color="textSecondary">Tap yours to connect.</Text>
       <ListGroup>
         {straps.map(({ id, name, signalLevel }) => (
           <StrapRow

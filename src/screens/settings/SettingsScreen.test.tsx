@@ -16,7 +16,7 @@ async function openSettings(options = {}) {
 test('shows the target zone with its band', async () => {
   await openSettings();
 
-  expect(screen.getByText('2 · 100–116')).toBeVisible();
+  expect(screen.getByText('Zone 2 · 100–116')).toBeVisible();
 });
 
 describe('cues and units', () => {

@@ -21,13 +21,13 @@ export function TrainingGroup({ profile }: { profile: Profile }): ReactNode {
       <ListRow
         icon={User}
         title="Profile"
-        value={`Max ${calculateProfileMaxHr(profile, today)}`}
+        value={`Max ${calculateProfileMaxHr(profile, today)} bpm`}
         onPress={() => router.navigate('/edit-profile')}
       />
       <ListRow
         icon={HeartPulse}
         title="Target zone"
-        value={`${profile.targetZone} · ${formatBpmRange(getProfileTargetBand(profile, today))}`}
+        value={`Zone ${profile.targetZone} · ${formatBpmRange(getProfileTargetBand(profile, today))}`}
         onPress={() => router.navigate('/edit-zones')}
       />
       <ListRow
@@ -38,7 +38,7 @@ export function TrainingGroup({ profile }: { profile: Profile }): ReactNode {
       />
       <ListRow
         icon={CalendarDays}
-        title="Twelve-week program"
+        title="12-week program"
         onPress={() => router.navigate('/program')}
       />
       <ListRow

@@ -3,9 +3,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Pause from 'lucide-react-native/icons/pause';
 import Speech from 'lucide-react-native/icons/speech';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { CueKind } from '../../domain/cue';
 import { canPromptForEffort, type Profile } from '../../domain/profile';
@@ -26,7 +26,7 @@ const CUE_PREVIEWS: CuePreview[] = [
   {
     kind: 'inZone',
     title: 'Back in zone',
-    subtitle: 'Keep it there',
+    subtitle: 'Keep it steady',
     icon: Check,
     zoneState: 'in',
   },
@@ -41,7 +41,7 @@ const CUE_PREVIEWS: CuePreview[] = [
     kind: 'upperLimit',
     title: 'Over your limit',
     subtitle: 'Slow down and rest',
-    icon: OctagonAlert,
+    icon: TriangleAlert,
     zoneState: 'high',
   },
   {

@@ -19,7 +19,7 @@ export function ProgramFields(): ReactNode {
       <ListGroup>
         <SwitchRow
           icon={CalendarDays}
-          title="Twelve-week program"
+          title="12-week program"
           subtitle="Optional. A suggested plan that builds up gently."
           isOn={programStart !== null}
           onChange={(isOn) => updateDraft({ programStart: isOn ? today : null })}

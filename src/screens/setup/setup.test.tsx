@@ -55,7 +55,7 @@ test("takes the units from the phone's region", async () => {
 
 test('saves the selected programStart', async () => {
   const app = await openGoalStep();
-  await pressControl(/^Twelve-week program/, 'switch');
+  await pressControl(/^12-week program/, 'switch');
   await pickDate('Start date', '2027-05-17');
 
   await pressControl('Finish setup');

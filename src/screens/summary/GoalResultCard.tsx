@@ -57,8 +57,8 @@ export function GoalResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
-  celebratedRing: { margin: 8 },
-  figures: { flexGrow: 1, flexBasis: 116 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  celebratedRing: { marginVertical: 8, marginHorizontal: 6 },
+  figures: { flexGrow: 1, flexBasis: 128 },
   duration: { marginVertical: -4 },
 });

@@ -14,7 +14,7 @@ async function openWatchSetup(status: Partial<WatchStatus> = {}) {
 
 async function completeWatchSetup() {
   const app = await openWatchSetup();
-  await pressControl('Start my watch');
+  await pressControl('Open the watch app');
   await app.advanceTime(1);
   return app;
 }
@@ -33,10 +33,10 @@ test.each([
   expect(countDoneSteps()).toBe(expectedCount);
 });
 
-test('directs the rider to the watch after "Start my watch"', async () => {
+test('directs the rider to the watch after "Open the watch app"', async () => {
   await openWatchSetup();
 
-  await pressControl('Start my watch');
+  await pressControl('Open the watch app');
 
   expect(screen.getByText('Now look at your watch')).toBeVisible();
 });

@@ -34,7 +34,7 @@ function AppleWatchSetup({ watchSetup }: { watchSetup: WatchSetup }): ReactNode 
         return { label: 'I have another watch', onPress: openOtherWatches };
       case 'notOpen':
       case 'waiting':
-        return { label: 'Start my watch', onPress: launchWatchApp };
+        return { label: 'Open the watch app', onPress: launchWatchApp };
       case 'receiving':
         return rideButton ?? { label: 'Done', onPress: navigateBack };
       default:
@@ -58,7 +58,7 @@ function AppleWatchSetup({ watchSetup }: { watchSetup: WatchSetup }): ReactNode 
         />
       ) : (
         <>
-          <LiveCheck bpm={bpm} isLaunching={isLaunching} />
+          {stage !== 'notInstalled' && <LiveCheck bpm={bpm} isLaunching={isLaunching} />}
           <ListGroup>
             {SETUP_STEPS.map((step, stepIndex) => (
               <SetupStepRow
