@@ -5,6 +5,7 @@ const port = Number(process.env.E2E_PORT ?? 8090);
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '75%',
   // The first page load waits for Metro to build the bundle.
   timeout: 240_000,
   expect: { timeout: 20_000 },

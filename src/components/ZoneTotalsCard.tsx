@@ -40,7 +40,7 @@ function describeTargetDifference(ride: Ride): string | null {
   if (differenceSec === 0) return null;
   const duration = formatDuration(Math.abs(differenceSec));
   return differenceSec > 0
-    ? `Near misses count too: your time includes ${duration} just outside your zone.`
+    ? `Close counts too: your ${formatDuration(ride.secInTarget)} includes ${duration} just outside your zone.`
     : `Your time in zone leaves out ${duration} while your heart rate settled.`;
 }
 

@@ -27,7 +27,7 @@ export function DailyGoalControl({
   return (
     <>
       <Text variant="secondary" color="textSecondary" align="center">
-        The plan suggests {suggestedMin} min a ride. Your goal is {dailyGoalMin}.
+        Plan: {suggestedMin} min a ride · Your goal: {dailyGoalMin} min
       </Text>
       <DoubleTapGuard style={styles.action}>
         <SaveProgramButton

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Bike from 'lucide-react-native/icons/bike';
 import Check from 'lucide-react-native/icons/check';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -23,9 +23,9 @@ const STATUS_ICONS: Record<RideStatus, LucideIcon> = {
   high: ArrowUp,
   aboveLimit: TriangleAlert,
   low: ArrowDown,
-  lowNeutral: Bike,
-  warmingUp: Bike,
-  stopped: Bike,
+  lowNeutral: Activity,
+  warmingUp: Activity,
+  stopped: Activity,
 };
 
 /** Metrics of the number font, in em. */

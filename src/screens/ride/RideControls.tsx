@@ -65,9 +65,11 @@ function HoldToEndButton({ onEnd }: { onEnd: () => void }): ReactNode {
           { backgroundColor: colors.text, transform: [{ scaleX: progress }] },
         ]}
       />
-      <View>
-        <Square color={colors.text} fill={colors.text} size={18} />
-      </View>
+      {!isCompact && (
+        <View>
+          <Square color={colors.text} fill={colors.text} size={18} />
+        </View>
+      )}
       <RideText variant={isCompact ? 'bodyBold' : 'heading'} align="center">
         Hold to end
       </RideText>

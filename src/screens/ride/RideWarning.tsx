@@ -14,7 +14,7 @@ import { RideText, useRideTheme } from './RideTheme';
 
 type MissingLocationAccess = Exclude<LocationAccess, 'granted'>;
 
-const ALLOW_LOCATION_MESSAGE = 'Allow location for speed, distance and reliable cues when locked';
+const ALLOW_LOCATION_MESSAGE = 'Allow location for speed and more reliable cues';
 const LOCATION_MESSAGES: Record<MissingLocationAccess, string> = {
   undetermined: ALLOW_LOCATION_MESSAGE,
   denied: ALLOW_LOCATION_MESSAGE,

@@ -12,7 +12,7 @@ import type { Ride } from '../../domain/ride';
 import { useToday } from '../../hooks/useToday';
 import { useColors } from '../../theme/colors';
 
-const RING_SIZE = 88;
+const RING_SIZE = 84;
 
 export function GoalResultCard({
   ride,
@@ -58,7 +58,7 @@ export function GoalResultCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
-  celebratedRing: { marginVertical: 8, marginHorizontal: 6 },
+  celebratedRing: { marginVertical: 8, marginLeft: 4, marginRight: 10 },
   figures: { flexGrow: 1, flexBasis: 128 },
   duration: { marginVertical: -4 },
 });
