@@ -1,4 +1,4 @@
-import { shallow } from 'zustand/vanilla/shallow';
+import isEqual from 'lodash/isEqual';
 import type { RideSnapshot } from '../../domain/activeRide';
 import type { Unsubscribe } from '../../domain/emitter';
 import { getRideStatus, type RideConditions } from '../../domain/rideConditions';
@@ -80,7 +80,7 @@ export function createRideSession(
       ...resources.getStatus(),
     };
     snapshotExpiresAtMs = conditions.nowMs + MAX_SNAPSHOT_AGE_MS;
-    if (shallow(snapshot, lastSnapshot)) return;
+    if (isEqual(snapshot, lastSnapshot)) return;
     if (snapshot.status === 'noSignal' && lastSnapshot?.status !== 'noSignal') {
       backgroundSession.cancelSignalLostFallback();
     }
