@@ -20,9 +20,11 @@ export function RideControls({ isPaused }: { isPaused: boolean }): ReactNode {
         onPress={isPaused ? rideRecorder.resumeRide : rideRecorder.pauseRide}
         style={[styles.button, { backgroundColor: colors.text }]}
       >
-        <View>
-          <Icon color={colors.background} fill={colors.background} size={20} />
-        </View>
+        {!isCompact && (
+          <View>
+            <Icon color={colors.background} fill={colors.background} size={20} />
+          </View>
+        )}
         <RideText variant={isCompact ? 'bodyBold' : 'heading'} isInverted>
           {isPaused ? 'Resume' : 'Pause'}
         </RideText>
@@ -78,14 +80,13 @@ function HoldToEndButton({ onEnd }: { onEnd: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, paddingTop: 10 },
+  row: { flexDirection: 'row', gap: 10, paddingTop: 10 },
   button: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 7,
-    minWidth: '47%',
     minHeight: RIDE_TOUCH_SIZE,
     borderRadius: RIDE_TOUCH_SIZE / 2,
     paddingHorizontal: 6,
