@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { prepareDatabase, type Database } from '../src/database/database';
 import { createProfileRepository } from '../src/database/profileRepository';
 import { createRideRepository } from '../src/database/rideRepository';
@@ -26,6 +26,8 @@ export interface DevEnvironment {
   /** Does nothing before a profile exists. */
   seedHistory(weekCount: number): void;
   setDiskFull(isFull: boolean): void;
+  /** A browser always reports 1. The value applies from the next resize, and enlarges no text. */
+  setReportedFontScale(fontScale: number): void;
   persistState(): Promise<void>;
 }
 
@@ -138,6 +140,10 @@ export async function createDevEnvironment(options: DevOptions): Promise<DevEnvi
       // Persisting reopens the browser's connection, which would reset the pragma later.
       void storage.persistDatabase();
       database.run(`PRAGMA query_only = ${isFull}`);
+    },
+
+    setReportedFontScale(fontScale) {
+      Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
     },
 
     async persistState() {

@@ -59,7 +59,12 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
 }
 
 /** Applies what a phone does at a system text size of 200%, which a browser ignores. */
-async function enlargeText(page: Page) {
+async function enlargeText({ page, runInApp }: AppDriver) {
+  await runInApp((environment) => {
+    environment.setReportedFontScale(2);
+    visualViewport.dispatchEvent(new Event('resize'));
+  });
+  await waitForLayout(page);
   const scalesByFontSize = Array.from({ length: 400 }, (_, fontSize) => getMaxFontScale(fontSize));
   await page.evaluate((scales) => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span')];
@@ -103,7 +108,8 @@ async function extendViewport(page: Page, phone: Phone) {
   return overflowHeight > 0;
 }
 
-async function saveScreenshots(page: Page, name: string, phone: Phone, smallPhone: Phone) {
+async function saveScreenshots(app: AppDriver, name: string, phone: Phone, smallPhone: Phone) {
+  const { page } = app;
   for (const colorScheme of COLOR_SCHEMES) {
     await setColorScheme(page, colorScheme);
     await saveScreenshot(page, `${name}.${colorScheme}`);
@@ -115,8 +121,7 @@ async function saveScreenshots(page: Page, name: string, phone: Phone, smallPhon
   if (await extendViewport(page, phone)) await saveScreenshot(page, `${name}.full`);
 
   await emulatePhone(page, phone);
-  await waitForLayout(page);
-  await enlargeText(page);
+  await enlargeText(app);
   await extendViewport(page, phone);
   await saveScreenshot(page, `${name}.large-text`);
 }
@@ -152,7 +157,7 @@ export function defineScreenState(
     await page.emulateMedia({ colorScheme: COLOR_SCHEMES[0] });
     await openState(app);
     if (testInfo.project.name === 'screenshots') {
-      await saveScreenshots(page, name, phone, smallPhone);
+      await saveScreenshots(app, name, phone, smallPhone);
     } else await expectAccessiblePage(page);
   });
 }

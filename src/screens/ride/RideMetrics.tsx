@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getStatLabel, type Stat } from '../../components/StatRow';
 import type { RideSnapshot } from '../../domain/activeRide';
 import {
@@ -20,7 +14,7 @@ import { CARD_RADIUS } from '../../theme/layout';
 import { RideText, useRideTheme } from './RideTheme';
 import { hasRideWarning } from './RideWarning';
 
-/** In a lower window, a warning replaces speed and distance. */
+/** On a lower screen, a warning replaces speed and distance. */
 const MIN_HEIGHT_FOR_WARNING_AND_MOTION = 640;
 
 interface RideMetricsProps {
@@ -30,10 +24,10 @@ interface RideMetricsProps {
 
 export function RideMetrics({ snapshot, style }: RideMetricsProps): ReactNode {
   const { distanceM, movingSec, secInTarget, speedMps } = snapshot;
-  const { colors, isCompact } = useRideTheme();
+  const { colors, isCompact, screenHeight } = useRideTheme();
   const { units } = useProfile();
-  const { height } = useWindowDimensions();
-  const showsMotion = height >= MIN_HEIGHT_FOR_WARNING_AND_MOTION || !hasRideWarning(snapshot);
+  const showsMotion =
+    screenHeight >= MIN_HEIGHT_FOR_WARNING_AND_MOTION || !hasRideWarning(snapshot);
   return (
     <View
       style={[

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import type { RideSnapshot } from '../../domain/activeRide';
 import { RIDE_STATUS_DISPLAYS } from '../../domain/rideStatus';
 import { useActiveRide } from '../../hooks/useActiveRide';
@@ -25,7 +26,8 @@ export function RideScreen(): ReactNode {
   const activeRide = useActiveRide();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { fontScale, ...windowSize } = useWindowDimensions();
+  const [{ width, height }, handleLayout] = useLayoutSize(windowSize);
   if (activeRide.phase !== 'recording') return null;
 
   const { snapshot } = activeRide;
@@ -43,10 +45,10 @@ export function RideScreen(): ReactNode {
   };
 
   return (
-    <RideThemeContext value={{ colors: RIDE_COLORS[state], isCompact }}>
+    <RideThemeContext value={{ colors: RIDE_COLORS[state], isCompact, screenHeight: height }}>
       {isFocused && <StatusBar style={state === 'in' ? 'dark' : 'light'} />}
       <RideBackground state={state}>
-        <View style={[styles.fill, padding]}>
+        <View onLayout={handleLayout} style={[styles.fill, padding]}>
           {width > height ? (
             <LandscapeLayout snapshot={snapshot} />
           ) : (

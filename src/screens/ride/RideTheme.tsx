@@ -6,11 +6,13 @@ interface RideTheme {
   colors: RideColors;
   /** With a small phone or large text, everything else shrinks to leave room for the bpm. */
   isCompact: boolean;
+  screenHeight: number;
 }
 
 export const RideThemeContext = createContext<RideTheme>({
   colors: RIDE_COLORS.none,
   isCompact: false,
+  screenHeight: Infinity,
 });
 
 export function useRideTheme(): RideTheme {
