@@ -147,6 +147,9 @@ describe.each([
 });
 
 describe('fixes', () => {
+  /** Three steps of 25 m, between positions that are rounded to 1e-7 degrees. */
+  const EXPECTED_BATCH_DISTANCE_M = 75.006;
+
   /** `emitFixes` takes the seconds, from the start, of fixes that move north at 5 m/s. */
   async function startRideWithoutFixes() {
     const ride = await startTestRide();
@@ -172,7 +175,7 @@ describe('fixes', () => {
     ride.emitFixes(0, 5, 10, 15, 20, 25, 30);
     await ride.sendBpm(108, 1);
 
-    expect(ride.getSnapshot().distanceM).toBeCloseTo(75, 1);
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(EXPECTED_BATCH_DISTANCE_M);
   });
 
   test('gives the distance of that batch when its fixes arrive singly', async () => {
@@ -185,7 +188,7 @@ describe('fixes', () => {
       await ride.sendBpm(108, 5);
     }
 
-    expect(ride.getSnapshot().distanceM).toBeCloseTo(75, 1);
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(EXPECTED_BATCH_DISTANCE_M);
   });
 
   test('ignores a fix from before the start', async () => {
