@@ -61,7 +61,7 @@ export function createRideQueries(database: Database): RideQueries {
     return database.select(RIDE_COLUMNS).from(rides).where(condition).all();
   }
 
-  function getLastSampleSec(table: SampleTable, rideId: string): number {
+  function getLastSecInTable(table: SampleTable, rideId: string): number {
     const [lastSample] = database
       .select({ t: table.t })
       .from(table)
@@ -121,7 +121,7 @@ export function createRideQueries(database: Database): RideQueries {
     listPendingHealthSyncRides: () => listRidesWhere(eq(rides.healthSyncState, 'pending')),
 
     getLastSampleSec: (rideId) =>
-      Math.max(getLastSampleSec(hrSamples, rideId), getLastSampleSec(locationSamples, rideId)),
+      Math.max(getLastSecInTable(hrSamples, rideId), getLastSecInTable(locationSamples, rideId)),
 
     listHrChartPoints: (ride) => listHrChartPoints(database, ride),
 
